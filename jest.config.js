@@ -1,0 +1,43 @@
+const TRANSFORMED_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    '@shopify/flash-list',
+    'immer',
+    'react-redux',
+    '@reduxjs',
+    '@exodus/bytes',
+    'jschardet',
+];
+
+const sharedOptions = {
+    roots: ['<rootDir>/src', '<rootDir>/app', '<rootDir>/test'],
+    transformIgnorePatterns: [
+        `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+    ],
+};
+
+function createNativeProject(platform) {
+    return {
+        ...sharedOptions,
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: ['**/*.test.tsx'],
+        resolver: 'react-native-worklets/jest/resolver.js',
+        setupFilesAfterEnv: ['<rootDir>/test/setupNative.ts'],
+    };
+}
+
+// A `.test.ts` file runs once in plain Node; a `.test.tsx` file runs on both native presets.
+module.exports = {
+    testTimeout: 120_000,
+    projects: [
+        { ...sharedOptions, displayName: 'domain', testMatch: ['**/*.test.ts'] },
+        createNativeProject('ios'),
+        createNativeProject('android'),
+    ],
+};
