@@ -1,0 +1,113 @@
+import { getFieldingPositions, OUTFIELD_POSITIONS, type FieldingPosition, type Position } from '../positions';
+import { MAX_INNING, type Game, type InningPlan, type Lineup, type LineupSlot } from '../records';
+
+export type InningCell = FieldingPosition | 'sitting' | 'absent' | 'unplanned';
+export type Availability = InningPlan['availability'][string];
+
+export interface InningGridRow {
+    playerId: string;
+    /** The batting order, from 1. */
+    order: number;
+    /** Index 0 is inning 1. */
+    cells: InningCell[];
+    lockedInnings: number[];
+    /** The innings in which the player was replaced as pitcher or catcher, which `cells` no longer shows. */
+    batteryAppearances: Game['batteryAppearances'];
+    benchCount: number;
+}
+
+export interface InningGrid {
+    inningCount: number;
+    /** The inning that the lineup's slots hold: 1 before the game. */
+    currentInning: number;
+    /** Innings 1 to `completedInningCount` are read-only. */
+    completedInningCount: number;
+    /** The positions to cover in each inning, without those left vacant on purpose. */
+    positions: FieldingPosition[];
+    /** One row per batter, in batting order. */
+    rows: InningGridRow[];
+}
+
+export const FULL_AVAILABILITY: Availability = { firstInning: 1, lastInning: MAX_INNING };
+const EMPTY_PLAN: InningPlan = { inningCount: 6, futureInnings: [], locks: [], availability: {} };
+
+export function getInningPlan(lineup: Lineup): InningPlan {
+    return lineup.inningPlan ?? EMPTY_PLAN;
+}
+
+export function getAvailability(lineup: Lineup, playerId: string): Availability {
+    return getInningPlan(lineup).availability[playerId] ?? FULL_AVAILABILITY;
+}
+
+export function isFieldingCell(cell: InningCell): cell is FieldingPosition {
+    return cell !== 'sitting' && cell !== 'absent' && cell !== 'unplanned';
+}
+
+export type PositionGroup = 'pitcher' | 'catcher' | 'infield' | 'outfield';
+
+export function getPositionGroup(position: FieldingPosition): PositionGroup {
+    if (position === 'P' || position === 'C') {
+        return position === 'P' ? 'pitcher' : 'catcher';
+    }
+    return OUTFIELD_POSITIONS.includes(position) ? 'outfield' : 'infield';
+}
+
+export function convertToCell(position: Position): FieldingPosition | 'sitting' {
+    return position === 'EH' || position === 'DH' ? 'sitting' : position;
+}
+
+function getCell(lineup: Lineup, slot: LineupSlot, playerId: string, inning: number): InningCell {
+    const completedInning = lineup.game?.completedInnings[inning - 1];
+    if (completedInning) {
+        return playerId in completedInning ? convertToCell(completedInning[playerId]) : 'absent';
+    }
+    const { firstInning, lastInning } = getAvailability(lineup, playerId);
+    if (lineup.absentPlayerIds.includes(playerId) || inning < firstInning || inning > lastInning) {
+        return 'absent';
+    }
+    const position =
+        inning === (lineup.game?.inning ?? 1)
+            ? slot.position
+            : getInningPlan(lineup).futureInnings.find((column) => column.inning === inning)?.assignments[playerId];
+    const cell = position ? convertToCell(position) : 'unplanned';
+    // A change of `outfielderCount` leaves planned positions that the field no longer has.
+    return isFieldingCell(cell) && !getFieldingPositions(lineup.outfielderCount).includes(cell) ? 'unplanned' : cell;
+}
+
+/** Joins the completed innings, the field and the planned innings into one table. A finished game has only the innings played. */
+export function buildInningGrid(lineup: Lineup): InningGrid {
+    const { game } = lineup;
+    const plan = getInningPlan(lineup);
+    const currentInning = game?.inning ?? 1;
+    const inningCount = game?.isFinished ? currentInning : Math.max(plan.inningCount, currentInning);
+    const rows = lineup.slots.flatMap((slot) => {
+        const { playerId, order } = slot;
+        if (playerId === null) {
+            return [];
+        }
+        const cells = Array.from({ length: inningCount }, (_, index) => getCell(lineup, slot, playerId, index + 1));
+        return {
+            playerId,
+            order,
+            cells,
+            lockedInnings: plan.locks
+                .filter((lock) => lock.playerId === playerId)
+                .map(({ inning }) => inning)
+                .filter((inning) => inning <= inningCount && cells[inning - 1] !== 'absent' && cells[inning - 1] !== 'unplanned'),
+            batteryAppearances: game?.batteryAppearances.filter((appearance) => appearance.playerId === playerId) ?? [],
+            benchCount: cells.filter((cell) => cell === 'sitting').length,
+        };
+    });
+    return {
+        inningCount,
+        currentInning,
+        completedInningCount: game?.completedInnings.length ?? 0,
+        positions: getFieldingPositions(lineup.outfielderCount).filter((position) => !lineup.vacantPositions.includes(position)),
+        rows,
+    };
+}
+
+/** Returns the positions that nobody covers in `inning`. */
+export function getOpenPositions(grid: InningGrid, inning: number): FieldingPosition[] {
+    return grid.positions.filter((position) => grid.rows.every(({ cells }) => cells[inning - 1] !== position));
+}
