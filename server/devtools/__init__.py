@@ -1,0 +1,1 @@
+"""Helpers of the development server, the tests and the benchmark. Production uses none of them."""
