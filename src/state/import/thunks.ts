@@ -1,0 +1,38 @@
+import { createFirstEntry } from '../../domain/history';
+import { lineupSchema, playerSchema, tagSchema, teamSchema } from '../../domain/records';
+import { selectLineup } from '../lineups/slice';
+import { batchAdded } from '../persistence/actions';
+import type { RecordSet } from '../persistence/repository';
+import { selectPlayer } from '../players/slice';
+import type { AppThunk, RootState } from '../store';
+import { selectTag } from '../tags/slice';
+import { selectTeam } from '../teams/slice';
+
+function assertNewIds(state: RootState, { teams, tags, players, lineups }: RecordSet): void {
+    const existingRecord =
+        teams.find(({ id }) => selectTeam(state, id)) ??
+        tags.find(({ id }) => selectTag(state, id)) ??
+        players.find(({ id }) => selectPlayer(state, id)) ??
+        lineups.find(({ id }) => selectLineup(state, id));
+    if (existingRecord) {
+        throw new Error(`A record with id "${existingRecord.id}" already exists.`);
+    }
+}
+
+/** Adds all of `newRecords` or none. Throws if one of them is invalid, is too large to store or has an existing id. */
+export function importRecords(newRecords: RecordSet): AppThunk<RecordSet> {
+    return (dispatch, getState, { repository, generateId }) => {
+        const records: RecordSet = {
+            teams: newRecords.teams.map((team) => teamSchema.parse(team)),
+            tags: newRecords.tags.map((tag) => tagSchema.parse(tag)),
+            players: newRecords.players.map((player) => playerSchema.parse(player)),
+            lineups: newRecords.lineups.map((lineup) => lineupSchema.parse(lineup)),
+        };
+        assertNewIds(getState(), records);
+        const now = new Date().toISOString();
+        const firstEntries = records.lineups.map((lineup) => createFirstEntry(generateId(), lineup, 'imported', now));
+        repository.addBatch(generateId(), records, firstEntries);
+        dispatch(batchAdded(records));
+        return records;
+    };
+}

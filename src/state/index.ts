@@ -1,0 +1,18 @@
+export { selectCanRedo, selectCanUndo, selectEntryLineup, selectHistory } from './history/slice';
+export { loadHistory, redoEdit, restoreEntry, undoEdit } from './history/thunks';
+export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
+export { importRecords } from './import/thunks';
+export { selectLastLineup, selectLineup, selectLineups } from './lineups/slice';
+export { addLineup, commitLineupEdit, deleteLineup, previewLineupEdit } from './lineups/thunks';
+export * from './persistence';
+export { selectPlayer, selectPlayers, selectRoster } from './players/slice';
+export { createPlayer, createPlayers, deletePlayer, moveAllPlayers, updatePlayer, type NewPlayer } from './players/thunks';
+export { selectSettings } from './settings/slice';
+export { updateSettings } from './settings/thunks';
+export { selectActiveShares } from './shares/slice';
+export { addActiveShare, removeActiveShare } from './shares/thunks';
+export { createAppStore, type AppDispatch, type AppStore, type AppThunk, type RootState } from './store';
+export { selectTags } from './tags/slice';
+export { createTag, deleteTag, updateTag } from './tags/thunks';
+export { selectTeam, selectTeams } from './teams/slice';
+export { createTeam, deleteTeam, updateTeam } from './teams/thunks';
