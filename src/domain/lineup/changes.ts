@@ -1,0 +1,131 @@
+import type { SpotPosition } from '../positions';
+import { PITCHER_ORDER, type Lineup, type LineupSlot } from '../records';
+import { findSlotByOrder, findSlotByPosition, getBatterIds, getSlotsWithPitcher, getSpots, isSlotSkipped } from './alignment';
+import { describeChanges, formatBattingOrder } from './changeDescriptions';
+import type { EditContext, EditMessage, EditResult, LineupEdit } from './edit';
+import { enterPlayer, getReentryWarnings, refuseNonBenchPlayer, refuseUnavailablePlayer, type PlayerEntry } from './entry';
+import { finishEdit } from './finishEdit';
+import { createEditMessage, refuseEdit } from './messages';
+import { reserveSlot, swapPositions, updateSlot } from './slots';
+
+/** A player enters slot `order` at its position, or that slot trades positions with the slot that has `position`. */
+export type LineupChange = ({ type: 'enter' } & PlayerEntry) | { type: 'move'; order: number; position: SpotPosition };
+
+/** A lineup between two changes of a batch, when the non-batting pitcher can have another position than P. */
+interface Draft {
+    lineup: Lineup;
+    pitcherPosition: LineupSlot['position'];
+    warnings: EditMessage[];
+}
+
+function getDraftSlots({ lineup, pitcherPosition }: Draft): LineupSlot[] {
+    return getSlotsWithPitcher(lineup).map((slot) =>
+        slot.order === PITCHER_ORDER ? { ...slot, position: pitcherPosition } : slot
+    );
+}
+
+function applyMove(draft: Draft, order: number, position: SpotPosition): Draft {
+    const hasSlot = getDraftSlots(draft).some((slot) => slot.position === position);
+    const lineup = hasSlot || !draft.lineup.dhMode ? draft.lineup : reserveSlot(draft.lineup, position).lineup;
+    const slots = swapPositions(getDraftSlots({ ...draft, lineup }), order, position);
+    return {
+        ...draft,
+        lineup: { ...lineup, slots: slots.slice(0, lineup.slots.length) },
+        pitcherPosition: lineup.dhMode ? slots[slots.length - 1].position : draft.pitcherPosition,
+    };
+}
+
+function isPitcherEnteringOrder(lineup: Lineup, { order, playerId }: PlayerEntry): boolean {
+    return playerId === lineup.pitcherPlayerId && order !== PITCHER_ORDER && !getBatterIds(lineup).includes(playerId);
+}
+
+function applyEntry(draft: Draft, entry: PlayerEntry, context: EditContext): Draft {
+    const lineup = enterPlayer(draft.lineup, entry, context.now);
+    if (isPitcherEnteringOrder(draft.lineup, entry)) {
+        const position = draft.pitcherPosition === null || draft.pitcherPosition === 'EH' ? 'P' : draft.pitcherPosition;
+        return applyMove({ ...draft, lineup: { ...lineup, pitcherPlayerId: null } }, entry.order, position);
+    }
+    return { ...draft, lineup, warnings: [...draft.warnings, ...getReentryWarnings(draft.lineup, context, entry)] };
+}
+
+function refuseChange({ lineup }: Draft, change: LineupChange, context: EditContext): EditResult | null {
+    const slot = findSlotByOrder(lineup, change.order);
+    if (!slot?.position || (change.type === 'move' && (slot.playerId === null || !getSpots(lineup).includes(change.position)))) {
+        return refuseEdit('positionNotInLineup');
+    }
+    if (change.type === 'move') {
+        return null;
+    }
+    const refusePlayer = isPitcherEnteringOrder(lineup, change) ? refuseUnavailablePlayer : refuseNonBenchPlayer;
+    return refusePlayer(lineup, context, change.playerId);
+}
+
+/** The DH ends when the non-batting pitcher's position changes or the DH takes a fielding position (OBR 5.11). */
+function isDhLost(dhOrder: number, { lineup, pitcherPosition }: Draft): boolean {
+    const { position } = lineup.slots[dhOrder - 1];
+    return pitcherPosition !== 'P' || (position !== 'DH' && position !== 'EH' && position !== null);
+}
+
+/**
+ * The player whom the position trades left with DH has no fielding position, and leaves the game: the non-batting pitcher
+ * takes that slot. With no such pitcher, that player stays and takes the position that is left over.
+ */
+function endDh({ lineup, pitcherPosition }: Draft, now: string): Lineup {
+    const withoutDh = { ...lineup, dhMode: false, pitcherPlayerId: null };
+    const dhSlot = findSlotByPosition(lineup, 'DH');
+    const pitcherSlot = findSlotByOrder(lineup, PITCHER_ORDER);
+    if (!dhSlot) {
+        return withoutDh;
+    }
+    const hasPitcher = pitcherSlot?.playerId && !isSlotSkipped(lineup, pitcherSlot);
+    const next = updateSlot(withoutDh, dhSlot.order, {
+        position: pitcherPosition ?? (hasPitcher || dhSlot.playerId ? 'EH' : null),
+    });
+    return hasPitcher && pitcherSlot.playerId
+        ? enterPlayer(next, { order: dhSlot.order, playerId: pitcherSlot.playerId }, now)
+        : next;
+}
+
+/** A substitute can change position later in the batch, and the log holds the position that the batch ends with. */
+function logFinalPositions(previous: Lineup, next: Lineup): Lineup {
+    const substitutions = next.substitutions.map((substitution, index) => {
+        const slot = findSlotByOrder(next, substitution.order);
+        const isFinalEntry = index >= previous.substitutions.length && slot?.playerId === substitution.inPlayerId;
+        return isFinalEntry ? { ...substitution, position: slot.position } : substitution;
+    });
+    return { ...next, substitutions };
+}
+
+/** Applies `changes` in sequence to a standard-format lineup, as one edit. When they end the DH, a warning holds the new order. */
+export function makeChanges(changes: readonly LineupChange[]): LineupEdit {
+    return (lineup, context) => {
+        if (lineup.battingFormat === 'everyone') {
+            return refuseEdit('everyoneKeepsBatting');
+        }
+        const dhReservation = lineup.dhMode && changes.length > 0 ? reserveSlot(lineup, 'DH') : null;
+        let draft: Draft = { lineup: dhReservation?.lineup ?? lineup, pitcherPosition: 'P', warnings: [] };
+        for (const change of changes) {
+            const refusal = refuseChange(draft, change, context);
+            if (refusal) {
+                return refusal;
+            }
+            draft = change.type === 'move' ? applyMove(draft, change.order, change.position) : applyEntry(draft, change, context);
+        }
+        const endsDh = dhReservation !== null && isDhLost(dhReservation.order, draft);
+        const next = logFinalPositions(lineup, endsDh ? endDh(draft, context.now) : draft.lineup);
+        const dhWarnings = endsDh ? [createEditMessage('dhEnds', { battingOrder: formatBattingOrder(next, context.roster) })] : [];
+        return finishEdit(lineup, next, context, describeChanges(lineup, next, context.roster), [...draft.warnings, ...dhWarnings]);
+    };
+}
+
+/** Returns the changes of a double switch: the new pitcher bats in slot `fielderOrder`, and the new fielder in the pitcher's. */
+export function createDoubleSwitch(
+    lineup: Lineup,
+    { pitcherId, fielderOrder, fielderId }: { pitcherId: string; fielderOrder: number; fielderId: string }
+): LineupChange[] {
+    return [
+        { type: 'enter', order: fielderOrder, playerId: pitcherId },
+        { type: 'enter', order: findSlotByPosition(lineup, 'P')?.order ?? PITCHER_ORDER, playerId: fielderId },
+        { type: 'move', order: fielderOrder, position: 'P' },
+    ];
+}
