@@ -1,4 +1,5 @@
 import os
+import random
 import secrets
 import signal
 import socket
@@ -6,7 +7,7 @@ import subprocess
 import sys
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import AbstractContextManager, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from typing import IO
@@ -14,6 +15,7 @@ from typing import IO
 import httpx2
 
 LOOPBACK_HOST = "127.0.0.1"
+PORT_RANGE = range(8020, 8050)
 WAIT_TIMEOUT_SECONDS = 60
 SERVER_EXECUTABLE = str(Path(sys.executable).with_name("nineup-server"))
 CLIENT_HASH_SECRET = secrets.token_hex()
@@ -39,9 +41,11 @@ def wait_until(condition: Callable[[], bool]) -> None:
 
 
 def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        port: int = listener.getsockname()[1]
-        return port
+    # The random order keeps two simultaneous test runs from racing for the first port.
+    for port in random.sample(PORT_RANGE, len(PORT_RANGE)):
+        with suppress(OSError), socket.create_server((LOOPBACK_HOST, port)):
+            return port
+    raise RuntimeError(f"No port in {PORT_RANGE} is free")
 
 
 def is_responding(server: ServerProcess) -> bool:

@@ -1,4 +1,5 @@
-from fastapi import FastAPI, Request, status
+from fastapi import FastAPI, HTTPException, Request, Response, status
+from fastapi.exception_handlers import http_exception_handler
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 
@@ -38,6 +39,16 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     return await handle_service_error(request, InvalidPayloadError(f"{location}: {first_error['msg']}"))
 
 
+async def handle_method_not_allowed(request: Request, error: HTTPException) -> Response:
+    """Complete the Allow header, in which the router lists only the first route of the path."""
+    response = await http_exception_handler(request, error)
+    documented_methods = request.app.openapi()["paths"].get(request.scope["route"].path, {})
+    allowed_methods = {*response.headers["Allow"].split(", "), *map(str.upper, documented_methods)}
+    response.headers["Allow"] = ", ".join(sorted(allowed_methods))
+    return response
+
+
 def add_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(status.HTTP_405_METHOD_NOT_ALLOWED)(handle_method_not_allowed)
     app.exception_handler(ServiceError)(handle_service_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)

@@ -3,13 +3,21 @@
 from datetime import datetime
 from typing import Annotated, Any, Literal
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 CODE_PATTERN = r"^[0-9]{4}$"
 MAX_POSTGRES_INTEGER = 2**31 - 1
 
-SchemaVersion = Annotated[int, Field(strict=True, ge=1, le=MAX_POSTGRES_INTEGER)]
+
+def convert_integral_float(value: object) -> object:
+    """JSON Schema counts 1.0 as an integer, and Pydantic's strict mode does not."""
+    return int(value) if isinstance(value, float) and value.is_integer() else value
+
+
+SchemaVersion = Annotated[
+    int, Field(strict=True, ge=1, le=MAX_POSTGRES_INTEGER), BeforeValidator(convert_integral_float)
+]
 Records = Annotated[list[dict[str, Any]], Field(fail_fast=True)]
 
 

@@ -15,13 +15,27 @@ RevokeToken = Annotated[
     str, Header(alias="X-Revoke-Token", description="A random secret, such as a UUID, that revokes the share.")
 ]
 
+# OpenAPI links from an export to the operations on its code. Schemathesis follows them to reach 200 and 204.
+SHARE_LINKS = {
+    "getShare": {"operationId": "getShare", "parameters": {"code": "$response.body#/code"}},
+    "revokeShare": {
+        "operationId": "revokeShare",
+        "parameters": {"code": "$response.body#/code", "X-Revoke-Token": "$request.header.X-Revoke-Token"},
+    },
+}
+
 
 def get_client_key(request: Request) -> bytes:
     host = request.client.host if request.client else ""
     return compute_client_key(host, get_state(request).settings.client_hash_secret.get_secret_value())
 
 
-@router.post("", operation_id="createShare", status_code=201, responses=describe_errors(400, 409, 413, 422, 429, 503))
+@router.post(
+    "",
+    operation_id="createShare",
+    status_code=201,
+    responses={201: {"links": SHARE_LINKS}, **describe_errors(400, 409, 413, 422, 429, 503)},
+)
 async def create_share(
     request: Request, body: CreateShareRequest, revoke_token: RevokeToken = ""
 ) -> CreateShareResponse:
