@@ -19,7 +19,18 @@ function assertNewIds(state: RootState, { teams, tags, players, lineups }: Recor
     }
 }
 
-/** Adds all of `newRecords` or none. Throws if one of them is invalid, is too large to store or has an existing id. */
+function assertReferences(state: RootState, { teams, tags, players, lineups }: RecordSet): void {
+    const newTeamIds = new Set(teams.map(({ id }) => id));
+    const newTagIds = new Set(tags.map(({ id }) => id));
+    const missingId =
+        [...players, ...lineups].map(({ teamId }) => teamId).find((id) => !newTeamIds.has(id) && !selectTeam(state, id)) ??
+        players.flatMap(({ tagIds }) => tagIds).find((id) => !newTagIds.has(id) && !selectTag(state, id));
+    if (missingId) {
+        throw new Error(`No team or tag has the referenced id "${missingId}".`);
+    }
+}
+
+/** Adds all of `newRecords` or none. Throws if one is invalid or too large, has an existing id, or refers to no team or tag. */
 export function importRecords(newRecords: RecordSet): AppThunk<RecordSet> {
     return (dispatch, getState, { repository, generateId }) => {
         const records: RecordSet = {
@@ -29,6 +40,7 @@ export function importRecords(newRecords: RecordSet): AppThunk<RecordSet> {
             lineups: newRecords.lineups.map((lineup) => lineupSchema.parse(lineup)),
         };
         assertNewIds(getState(), records);
+        assertReferences(getState(), records);
         const now = new Date().toISOString();
         const firstEntries = records.lineups.map((lineup) => createFirstEntry(generateId(), lineup, 'imported', now));
         repository.addBatch(generateId(), records, firstEntries);

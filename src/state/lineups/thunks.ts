@@ -3,7 +3,7 @@ import type { EditResult, LineupEdit } from '../../domain/lineup/edit';
 import { lineupSchema, type Lineup } from '../../domain/records';
 import { selectRoster } from '../players/slice';
 import type { AppThunk } from '../store';
-import { selectTeam } from '../teams/slice';
+import { assertTeamExists, selectTeam } from '../teams/slice';
 import { entryAdded, lineupsDeleted } from './actions';
 import { lineupsSaved, selectLineup } from './slice';
 
@@ -11,6 +11,7 @@ import { lineupsSaved, selectLineup } from './slice';
 export function addLineup(newLineup: Lineup, origin: 'created' | 'duplicated' = 'created'): AppThunk<Lineup> {
     return (dispatch, getState, { repository, generateId }) => {
         const lineup = lineupSchema.parse(newLineup);
+        assertTeamExists(getState(), lineup.teamId);
         if (selectLineup(getState(), lineup.id)) {
             throw new Error(`A lineup with id "${lineup.id}" already exists.`);
         }

@@ -3,6 +3,8 @@ import { importRecords } from '../import/thunks';
 import { lineupsSaved, selectLineups } from '../lineups/slice';
 import { RECORD_SCHEMAS } from '../persistence/format';
 import type { AppThunk } from '../store';
+import { selectTag } from '../tags/slice';
+import { assertTeamExists } from '../teams/slice';
 import { playerDeleted, playersSaved, selectPlayer, selectRoster } from './slice';
 import { applyLatestNames } from './snapshots';
 
@@ -29,10 +31,15 @@ function refreshLineups(isAffected: (lineup: Lineup) => boolean): AppThunk {
     };
 }
 
+/** Drops the ids of deleted tags, which a form that stayed open can still hold. */
 export function savePlayers(changedPlayers: Player[]): AppThunk<Player[]> {
-    return (dispatch, _getState, { repository }) => {
+    return (dispatch, getState, { repository }) => {
+        const state = getState();
         const updatedAt = new Date().toISOString();
-        const players = changedPlayers.map((player) => playerSchema.parse({ ...player, updatedAt }));
+        const players = changedPlayers.map((player) =>
+            playerSchema.parse({ ...player, tagIds: player.tagIds.filter((tagId) => selectTag(state, tagId)), updatedAt })
+        );
+        players.forEach(({ teamId }) => assertTeamExists(state, teamId));
         repository.saveRecords('player', players);
         dispatch(playersSaved(players));
         // A lineup shows the snapshot of a player who has moved to another team.

@@ -29,3 +29,9 @@ export const selectTeams = adapter.getSelectors((state: RootState) => state.team
 export function selectTeam(state: RootState, teamId: string): Team | undefined {
     return state.teams.entities[teamId];
 }
+
+export function assertTeamExists(state: RootState, teamId: string): void {
+    if (!selectTeam(state, teamId)) {
+        throw new Error(`No team has teamId "${teamId}".`);
+    }
+}
