@@ -39,7 +39,7 @@ def create_database_if_missing(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     database_name = sql.Identifier(get_database_name(database_url))
     with connect_to_maintenance_database(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(database_name))
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(database_name))
 
 
 def run_alembic(database_url: str, *arguments: str) -> None:
