@@ -1,0 +1,3 @@
+import type { Camera } from '../../src/services/cameraTypes';
+
+export const camera: Camera = {};

@@ -1,0 +1,3 @@
+import type { Printer } from '../../src/services/outputTypes';
+
+export const printer: Printer = {};

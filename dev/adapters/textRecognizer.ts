@@ -1,0 +1,3 @@
+import type { TextRecognizer } from '../../src/services/cameraTypes';
+
+export const textRecognizer: TextRecognizer = {};

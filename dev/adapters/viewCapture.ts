@@ -1,0 +1,3 @@
+import type { ViewCapture } from '../../src/services/outputTypes';
+
+export const viewCapture: ViewCapture = {};

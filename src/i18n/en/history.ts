@@ -1,0 +1,9 @@
+export const history = {
+    title: 'History',
+    entry: 'Entry {{seq}}',
+    current: 'Current',
+    restore: 'Restore to here',
+    unknownChange: 'Changed the lineup',
+    loadFailed: 'Some earlier changes could not be opened.',
+    limit: 'A lineup keeps its last {{limit}} changes.',
+};

@@ -1,0 +1,18 @@
+export const settings = {
+    appearance: 'Appearance',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languages: { system: 'System', en: 'English', ja: '日本語' },
+    defaults: 'Defaults',
+    defaultDh: 'Use a DH',
+    defaultDhDescription: 'New lineups start with a designated hitter',
+    labelStyle: 'Positions on printouts',
+    labelStyles: { letters: 'Letters', numbers: 'Numbers', kanji: 'Kanji' },
+    data: 'Your data',
+    teamsDescription: 'Add, rename and set rules',
+    backup: 'Backup',
+    backupDescription: 'Save everything to a file, or open one',
+    appName: 'Nineup',
+    version: 'Version {{version}}',
+};

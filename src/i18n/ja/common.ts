@@ -1,0 +1,43 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+    back: '戻る',
+    close: '閉じる',
+    cancel: 'キャンセル',
+    continue: '続ける',
+    save: '保存',
+    delete: '削除',
+    done: '完了',
+    undo: '元に戻す',
+    retry: '再試行',
+    all: 'すべて',
+    loading: '読み込み中…',
+    listSeparator: '、',
+    matchup: '{{team}} 対 {{opponent}}',
+    playerCount_one: '{{count}}人',
+    playerCount_other: '{{count}}人',
+    jerseyNumber: '背番号{{number}}',
+    bats: { R: '右打', L: '左打', S: '両打' },
+    tabs: { lineups: 'オーダー', players: '選手', settings: '設定' },
+    teamPicker: { newTeam: '新しいチーム', teamName: 'チーム名', add: 'チームを追加' },
+    discard: {
+        title: '変更を破棄しますか？',
+        message: '入力した内容はまだ保存されていません。',
+        confirm: '破棄',
+        cancel: '編集を続ける',
+    },
+    notFound: {
+        title: '見つかりません',
+        message: 'このページは削除されたか、リンクが正しくありません。',
+        action: 'オーダー一覧へ',
+    },
+    crash: { title: '問題が発生しました', message: 'チームとオーダーはこの端末に保存されています。' },
+    storage: {
+        loadFailedTitle: 'データを開けませんでした',
+        loadFailedMessage: 'データは変更も削除もされていません。再試行するか、アプリを起動し直してください。',
+        writeFailed: '最新の変更を保存できていません。アプリを閉じずに、端末の空き容量を増やしてください。',
+        unreadable_one: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
+        unreadable_other: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
+        newerFormat: '新しいバージョンで保存されたデータがあります。表示するにはアプリを更新してください。',
+    },
+};

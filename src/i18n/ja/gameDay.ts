@@ -1,0 +1,3 @@
+import type { gameDay as english } from '../en/gameDay';
+
+export const gameDay: typeof english = {};

@@ -1,0 +1,16 @@
+export { changes } from './changes';
+export { common } from './common';
+export { editMessages } from './editMessages';
+export { editor } from './editor';
+export { gameDay } from './gameDay';
+export { history } from './history';
+export { innings } from './innings';
+export { lineups } from './lineups';
+export { outputs } from './outputs';
+export { players } from './players';
+export { positions } from './positions';
+export { rosterImport } from './rosterImport';
+export { settings } from './settings';
+export { share } from './share';
+export { teams } from './teams';
+export { validation } from './validation';

@@ -1,0 +1,3 @@
+import type { innings as english } from '../en/innings';
+
+export const innings: typeof english = {};

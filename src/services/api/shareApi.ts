@@ -1,0 +1,5 @@
+import type { ShareApi } from '../shareApiTypes';
+
+export function createShareApi(_baseUrl: string | undefined): ShareApi {
+    return {};
+}

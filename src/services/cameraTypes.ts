@@ -1,0 +1,3 @@
+export interface Camera {}
+
+export interface TextRecognizer {}

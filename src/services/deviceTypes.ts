@@ -1,0 +1,27 @@
+export interface Haptics {
+    playTick: () => void;
+    playWarning: () => void;
+}
+
+export interface ScreenLock {
+    /** Keeps the screen on until the returned function is called. */
+    keepAwake: () => () => void;
+}
+
+/** The picker is open while it is mounted. It calls exactly one of the callbacks for each choice or dismissal. */
+export interface DatePickerProps {
+    value: Date;
+    onSelect: (date: Date) => void;
+    onDismiss: () => void;
+}
+
+export interface PickedFile {
+    name: string;
+    byteCount: number;
+    readBytes: () => Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+    /** Resolves to null when the user cancels. */
+    pickFile: () => Promise<PickedFile | null>;
+}

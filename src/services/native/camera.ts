@@ -1,0 +1,3 @@
+import type { Camera } from '../cameraTypes';
+
+export const camera: Camera = {};

@@ -1,0 +1,3 @@
+import type { Printer } from '../outputTypes';
+
+export const printer: Printer = {};

@@ -1,0 +1,3 @@
+import type { TextRecognizer } from '../cameraTypes';
+
+export const textRecognizer: TextRecognizer = {};

@@ -1,0 +1,3 @@
+import type { ViewCapture } from '../outputTypes';
+
+export const viewCapture: ViewCapture = {};

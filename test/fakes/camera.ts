@@ -1,0 +1,5 @@
+import type { Camera } from '../../src/services/cameraTypes';
+
+export function createFakeCamera(): jest.Mocked<Camera> {
+    return {};
+}

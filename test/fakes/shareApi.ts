@@ -1,0 +1,5 @@
+import type { ShareApi } from '../../src/services/shareApiTypes';
+
+export function createFakeShareApi(): jest.Mocked<ShareApi> {
+    return {};
+}

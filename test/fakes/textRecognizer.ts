@@ -1,0 +1,5 @@
+import type { TextRecognizer } from '../../src/services/cameraTypes';
+
+export function createFakeTextRecognizer(): jest.Mocked<TextRecognizer> {
+    return {};
+}
