@@ -1,1 +1,15 @@
-export {};
+import 'expo-router/testing-library';
+import 'react-native-gesture-handler/jestSetup';
+
+// The router's testing library installs Reanimated's mock, whose shared values do not survive a render. Reanimated itself runs in Jest.
+jest.dontMock('react-native-reanimated');
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+
+// FlashList's own Jest setup is broken in 2.0.2, and the list renders no row without these measurements.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));

@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BRAND_COLORS } from '../../styles/colors';
+import { COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { HeaderButton } from './IconButton';
+import { goBack } from './navigation';
+import { StorageAlert } from './StorageAlert';
+
+interface ScreenProps {
+    title: string;
+    subtitle?: string;
+    /** A tab's screen has `none`, which also gives it the large title. */
+    leading?: 'back' | 'close' | 'none';
+    /** `HeaderButton` elements. */
+    actions?: ReactNode;
+    /** Lifts the `MAX_CONTENT_WIDTH` limit on tablets. */
+    isFullWidth?: boolean;
+    children: ReactNode;
+}
+
+/** The navy header and the page below it. The content handles the bottom inset. */
+export function Screen({ title, subtitle, leading = 'back', actions, isFullWidth, children }: ScreenProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+
+    return (
+        <View style={[styles.screen, { backgroundColor: colors.background }]}>
+            <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+                <View style={[styles.headerRow, leading === 'none' && styles.tabHeaderRow]}>
+                    {leading !== 'none' && (
+                        <HeaderButton
+                            icon={leading === 'back' ? 'arrow-left' : 'close'}
+                            label={t(`common.${leading}`)}
+                            onPress={goBack}
+                        />
+                    )}
+                    <View style={styles.titles}>
+                        <Text
+                            role="heading"
+                            variant={leading === 'none' ? 'headlineMedium' : 'titleLarge'}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                            style={styles.title}
+                        >
+                            {title}
+                        </Text>
+                        {subtitle ? (
+                            <Text
+                                variant="bodySmall"
+                                numberOfLines={1}
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                                style={styles.subtitle}
+                            >
+                                {subtitle}
+                            </Text>
+                        ) : null}
+                    </View>
+                    {actions}
+                </View>
+            </View>
+            <View style={[styles.content, sideInsets, !isFullWidth && styles.limitedContent]}>
+                <StorageAlert />
+                {children}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    header: { backgroundColor: BRAND_COLORS.navy },
+    headerRow: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+    tabHeaderRow: { paddingLeft: SPACING.lg },
+    titles: { flex: 1 },
+    title: { color: BRAND_COLORS.white },
+    subtitle: { color: BRAND_COLORS.onNavyMuted },
+    content: { flex: 1, width: '100%', alignSelf: 'center' },
+    limitedContent: { maxWidth: MAX_CONTENT_WIDTH },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+    /** The accessibility label of the group. */
+    label: string;
+    options: { value: Value; label: string }[];
+    value: Value;
+    onChange: (value: Value) => void;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({ label, options, value, onChange, style }: SegmentedControlProps<Value>): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.primaryContainer }, style]}>
+            {options.map((option) => {
+                const isSelected = option.value === value;
+                return (
+                    <Touchable
+                        key={option.label}
+                        role="radio"
+                        aria-checked={isSelected}
+                        onPress={() => onChange(option.value)}
+                        style={styles.segment}
+                    >
+                        <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
+                            <Text
+                                variant="titleSmall"
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                                style={{ color: isSelected ? colors.onSurface : colors.onSurfaceVariant }}
+                            >
+                                {option.label}
+                            </Text>
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: { flexDirection: 'row', borderRadius: RADIUS.control + 2 },
+    segment: { flex: 1, height: MIN_TOUCH_SIZE, padding: 3 },
+    thumb: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+    width: number;
+    height: number;
+}
+
+/** Returns a view's size, which is null before its first layout, and the `onLayout` handler that measures it. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+    const [size, setSize] = useState<Size | null>(null);
+    const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+        // A screen that another screen covers can report a width of 0.
+        if (layout.width > 0) {
+            setSize({ width: layout.width, height: layout.height });
+        }
+    }, []);
+    return [size, handleLayout];
+}
