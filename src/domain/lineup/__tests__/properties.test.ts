@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+
+import { createLineupEditArbitrary } from '../../../../test/arbitraries/lineupEdits';
+import { buildFullLineup, buildLineup, buildRoster, NOW } from '../../../../test/builders';
+import { applyEdits, buildEditContext } from '../../../../test/lineupEditing';
+import { lineupSchema, type Lineup } from '../../records';
+import {
+    autoFillLineup,
+    duplicateLineup,
+    findInvariantViolations,
+    getCurrentAssignments,
+    getReferencedPlayerIds,
+    remapLineupIds,
+    setDhMode,
+    setFormat,
+    startGame,
+    type EditContext,
+    type EditResult,
+} from '..';
+
+const PARAMETERS = { seed: 20270401, numRuns: 150 };
+
+type AppliedEdit = Extract<EditResult, { status: 'applied' }>;
+
+function buildInitialLineups(context: EditContext) {
+    const filled = applyEdits(buildLineup(), [autoFillLineup()], context);
+    const everyone = applyEdits(filled, [setFormat({ battingFormat: 'everyone', slotCount: 9, outfielderCount: 3 })], context);
+    const inningPlan = {
+        inningCount: 6,
+        futureInnings: [2, 3].map((inning) => ({
+            inning,
+            assignments: getCurrentAssignments(buildFullLineup(context.roster.slice(inning - 1, 7))),
+        })),
+        locks: [{ inning: 2, playerId: 'player-2' }],
+        availability: { 'player-3': { firstInning: 1, lastInning: 2 } },
+    };
+    const dhGame = applyEdits(buildLineup(), [setDhMode(true), autoFillLineup(), startGame()], context);
+    return [buildLineup(), filled, { ...everyone, inningPlan }, dhGame];
+}
+
+describe.each([8, 13, 22])('any sequence of edits with %i players', (playerCount) => {
+    const context = buildEditContext({ roster: buildRoster(playerCount) });
+    const initialLineup = fc.constantFrom(...buildInitialLineups(context));
+    const edits = fc.array(createLineupEditArbitrary(context.roster), { minLength: 1, maxLength: 60, size: 'max' });
+
+    function assertEachEdit(check: (result: AppliedEdit, previous: Lineup) => void) {
+        const property = fc.property(initialLineup, edits, (initial, sequence) => {
+            sequence.reduce((lineup, edit) => {
+                const result = edit(lineup, context);
+                if (result.status !== 'applied') {
+                    return lineup;
+                }
+                check(result, lineup);
+                return result.lineup;
+            }, initial);
+        });
+        fc.assert(property, PARAMETERS);
+    }
+
+    it('keeps the invariants', () => {
+        assertEachEdit(({ lineup }) => expect(findInvariantViolations(lineup)).toEqual([]));
+    });
+
+    it('keeps the schema', () => {
+        assertEachEdit(({ lineup }) => expect(lineupSchema.safeParse(lineup).error).toBeUndefined());
+    });
+
+    it('never changes the starters or the completed innings', () => {
+        assertEachEdit(({ lineup }, { game }) => {
+            if (game) {
+                expect(lineup.game?.starters).toEqual(game.starters);
+                expect(lineup.game?.completedInnings.slice(0, game.completedInnings.length)).toEqual(game.completedInnings);
+            }
+        });
+    });
+
+    it('puts no player id in a description or a warning', () => {
+        assertEachEdit(({ description, warnings }) =>
+            expect(JSON.stringify([description, warnings])).not.toMatch(/(player|guest)-\d/)
+        );
+    });
+
+    it('gives a lineup whose duplicate keeps the invariants', () => {
+        assertEachEdit(({ lineup }) => {
+            const duplicate = duplicateLineup(lineup, { id: 'copy', title: 'Copy', roster: context.roster.slice(1), now: NOW });
+            expect(findInvariantViolations(duplicate)).toEqual([]);
+        });
+    });
+
+    it('gives a lineup whose ids can all be remapped', () => {
+        assertEachEdit(({ lineup }) => {
+            const remapped = remapLineupIds(lineup, (id) => id.replace('-', '_'));
+            expect(JSON.stringify(remapped)).not.toMatch(/"(player|guest|team|lineup)-\d/);
+            expect(getReferencedPlayerIds(remapped)).toHaveLength(getReferencedPlayerIds(lineup).length);
+        });
+    });
+});
