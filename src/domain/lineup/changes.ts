@@ -62,8 +62,8 @@ function refuseChange({ lineup }: Draft, change: LineupChange, context: EditCont
 
 /** The DH ends when the non-batting pitcher's position changes or the DH takes a fielding position (OBR 5.11). */
 function isDhLost(dhOrder: number, { lineup, pitcherPosition }: Draft): boolean {
-    const { position } = lineup.slots[dhOrder - 1];
-    return pitcherPosition !== 'P' || (position !== 'DH' && position !== 'EH' && position !== null);
+    const { playerId, position } = lineup.slots[dhOrder - 1];
+    return pitcherPosition !== 'P' || (playerId !== null && position !== 'DH' && position !== 'EH');
 }
 
 /**

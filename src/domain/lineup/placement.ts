@@ -58,7 +58,8 @@ function placeBeforeGame(lineup: Lineup, playerId: string, sourceSlot: LineupSlo
 
 function placeDuringGame(lineup: Lineup, context: EditContext, playerId: string, position: SpotPosition): EditResult {
     const sourceSlot = findSlotByPlayer(lineup, playerId);
-    if (!sourceSlot) {
+    const isPitcherBatting = sourceSlot?.order === PITCHER_ORDER && position === 'DH';
+    if (!sourceSlot || isPitcherBatting) {
         const { lineup: reserved, order } = reserveSlot(lineup, position);
         return makeChanges([{ type: 'enter', order, playerId }])(reserved, context);
     }

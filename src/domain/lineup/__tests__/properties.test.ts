@@ -1,9 +1,5 @@
 import fc from 'fast-check';
 
-import { createLineupEditArbitrary } from '../../../../test/arbitraries/lineupEdits';
-import { buildFullLineup, buildLineup, buildRoster, NOW } from '../../../../test/builders';
-import { applyEdits, buildEditContext } from '../../../../test/lineupEditing';
-import { lineupSchema, type Lineup } from '../../records';
 import {
     autoFillLineup,
     duplicateLineup,
@@ -17,6 +13,10 @@ import {
     type EditContext,
     type EditResult,
 } from '..';
+import { createLineupEditArbitrary } from '../../../../test/arbitraries/lineupEdits';
+import { buildFullLineup, buildLineup, buildRoster, NOW } from '../../../../test/builders';
+import { applyEdits, buildEditContext } from '../../../../test/lineupEditing';
+import { lineupSchema, type Lineup } from '../../records';
 
 const PARAMETERS = { seed: 20270401, numRuns: 150 };
 

@@ -1,0 +1,150 @@
+import {
+    createDoubleSwitch,
+    endGame,
+    getCurrentAssignments,
+    getOutPlayerIds,
+    getPositionChanges,
+    getSlotSubstitutions,
+    makeChanges,
+    movePlayer,
+    reorderBatter,
+    startGame,
+    startNextInning,
+    substitutePlayer,
+    type LineupEdit,
+} from '..';
+import { buildFullLineup, buildLineup, buildRoster, buildTeam } from '../../../../test/builders';
+import { applyEdits, buildEditContext, formatSlots, runEdit } from '../../../../test/lineupEditing';
+import type { InningPlan, ReentryRule } from '../../records';
+
+const context = buildEditContext();
+const game = applyEdits(buildFullLineup(), [startGame()]);
+
+function startEveryoneGame(plan: Partial<InningPlan> = {}) {
+    const inningPlan = { inningCount: 6, futureInnings: [], locks: [], availability: {}, ...plan };
+    return applyEdits(buildFullLineup(buildRoster(13), { battingFormat: 'everyone', inningPlan }), [startGame()]);
+}
+
+describe('game phases', () => {
+    it('refuses to start with an empty lineup', () => {
+        expect(startGame()(buildLineup(), context)).toMatchObject({ reason: { key: 'lineupEmpty' } });
+    });
+
+    it('counts a player who came in before the game as a starter', () => {
+        const lineup = applyEdits(buildFullLineup(), [substitutePlayer({ order: 4, playerId: 'player-12' }), startGame()]);
+
+        expect(getSlotSubstitutions(lineup, 4)).toEqual([]);
+        expect(getOutPlayerIds(lineup).size).toBe(0);
+    });
+
+    it('records each inning played, the last one included', () => {
+        const lineup = applyEdits(game, [startNextInning(), movePlayer({ playerId: 'player-6', to: 'P' }), endGame()]);
+
+        expect(lineup.game?.completedInnings.map((assignments) => assignments['player-6'])).toEqual(['SS', 'P']);
+    });
+
+    it('refuses an inning after the 30th', () => {
+        const lineup = applyEdits(game, Array.from({ length: 29 }, startNextInning));
+
+        expect(startNextInning()(lineup, context)).toMatchObject({ reason: { key: 'inningLimit' } });
+    });
+
+    it('warns about a change of the batting order', () => {
+        expect(runEdit(game, reorderBatter({ fromOrder: 1, toOrder: 2 })).warnings).toMatchObject([{ key: 'reorderDuringGame' }]);
+    });
+});
+
+describe('substitutions', () => {
+    it('logs a bench player dropped on a fielder, with the inning', () => {
+        const lineup = applyEdits(game, [startNextInning(), movePlayer({ playerId: 'player-11', to: 'C' })]);
+
+        expect(lineup.substitutions).toMatchObject([{ order: 2, outPlayerId: 'player-2', inPlayerId: 'player-11', inning: 2 }]);
+    });
+
+    it('logs a player who fills the spot of a benched fielder', () => {
+        const lineup = applyEdits(game, [
+            movePlayer({ playerId: 'player-2', to: 'bench' }),
+            movePlayer({ playerId: 'player-11', to: 'C' }),
+        ]);
+
+        expect(lineup.substitutions).toMatchObject([{ order: 2, outPlayerId: 'player-2', inPlayerId: 'player-11' }]);
+    });
+
+    it('keeps the inning of a relieved pitcher', () => {
+        const { lineup } = runEdit(game, substitutePlayer({ order: 1, playerId: 'player-10' }));
+
+        expect(lineup.game?.batteryAppearances).toEqual([{ inning: 1, playerId: 'player-1', position: 'P' }]);
+    });
+
+    it('makes a double switch as one edit', () => {
+        const changes = createDoubleSwitch(game, { pitcherId: 'player-10', fielderOrder: 7, fielderId: 'player-13' });
+
+        const { lineup, description } = runEdit(game, makeChanges(changes));
+
+        expect(formatSlots(lineup)).toBe('13:LF 2:C 3:1B 4:2B 5:3B 6:SS 10:P 8:CF 9:RF');
+        expect(lineup.substitutions.map(({ position }) => position)).toEqual(['P', 'LF']);
+        expect(description).toEqual({ key: 'doubleSwitch', params: { summary: '#21 Diaz (LF), #12 Patel (P)' } });
+    });
+
+    it('logs both of two changes to one slot in a batch', () => {
+        const changes = makeChanges([
+            { type: 'enter', order: 1, playerId: 'player-12', kind: 'pinchHitter' },
+            { type: 'enter', order: 1, playerId: 'player-10' },
+        ]);
+
+        expect(runEdit(game, changes).lineup.substitutions.map(({ outPlayerId }) => outPlayerId)).toEqual([
+            'player-1',
+            'player-12',
+        ]);
+    });
+});
+
+describe('re-entry', () => {
+    const enter = (order: number, playerNumber: number) => substitutePlayer({ order, playerId: `player-${playerNumber}` });
+
+    it.each<[string, ReentryRule, LineupEdit[], LineupEdit, string[]]>([
+        ['warns about a starter', 'never', [], enter(4, 4), ['reentryNever']],
+        ['allows a starter in the same slot', 'startersOnce', [], enter(4, 4), []],
+        ['warns about a starter in another slot', 'startersOnce', [], enter(5, 4), ['reentryStartersOnce']],
+        ['warns about a second return', 'startersOnce', [enter(4, 4), enter(4, 13)], enter(4, 4), ['reentryStartersOnce']],
+        ['warns about a substitute', 'startersOnce', [enter(4, 4)], enter(4, 12), ['reentryStartersOnce']],
+        ['allows anyone in any slot', 'free', [enter(4, 4)], enter(5, 12), []],
+    ])('%s under the rule "%s"', (_, reentryRule, earlierEdits, edit, expectedKeys) => {
+        const lineup = applyEdits(game, [enter(4, 12), ...earlierEdits]);
+
+        const { warnings } = runEdit(lineup, edit, buildEditContext({ team: buildTeam({ reentryRule }) }));
+
+        expect(warnings.map(({ key }) => key)).toEqual(expectedKeys);
+    });
+});
+
+describe('"Everyone bats" during the game', () => {
+    const futureInnings = [{ inning: 2, assignments: { 'player-10': 'P' as const } }];
+
+    it('rotates fielders with no substitution and no warning', () => {
+        const rotated = applyEdits(startEveryoneGame(), [movePlayer({ playerId: 'player-11', to: 'C' })]);
+
+        const { lineup, warnings } = runEdit(rotated, substitutePlayer({ order: 11, playerId: 'player-2' }));
+
+        expect([lineup.slots[1].position, lineup.substitutions, warnings]).toEqual(['C', [], []]);
+    });
+
+    it('moves the planned column to the field at the next inning', () => {
+        const { lineup } = runEdit(startEveryoneGame({ futureInnings }), startNextInning());
+
+        expect(getPositionChanges(lineup)).toEqual([
+            { playerId: 'player-1', from: 'P', to: 'EH' },
+            { playerId: 'player-10', from: 'EH', to: 'P' },
+        ]);
+        expect(lineup.inningPlan?.futureInnings).toEqual([]);
+    });
+
+    it('takes a player who leaves early off the field and out of the record', () => {
+        const availability = { 'player-6': { firstInning: 1, lastInning: 1 } };
+
+        const { lineup } = runEdit(startEveryoneGame({ availability }), startNextInning());
+
+        expect(lineup.slots[5].position).toBe('EH');
+        expect(getCurrentAssignments(lineup)).not.toHaveProperty('player-6');
+    });
+});
