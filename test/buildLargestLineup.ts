@@ -1,3 +1,4 @@
+import { buildFullLineup, buildPlayer, NOW } from './builders';
 import {
     MAX_INNING,
     MAX_NAME_LENGTH,
@@ -7,7 +8,6 @@ import {
     MAX_TITLE_LENGTH,
     type Lineup,
 } from '../src/domain/records';
-import { buildFullLineup, buildPlayer, NOW } from './builders';
 
 function createRange(count: number): number[] {
     return Array.from({ length: count }, (_, index) => index + 1);

@@ -1,9 +1,5 @@
 import fc from 'fast-check';
 
-import { buildFullLineup, buildPlayer, buildRoster, buildTeam } from '../../../test/builders';
-import { createSeededStorage } from '../../../test/createSeededStorage';
-import { isWriteCall, type FakeAsyncStorage } from '../../../test/fakes/asyncStorage';
-import { openStore } from '../../../test/openStore';
 import {
     addLineup,
     createPlayer,
@@ -29,6 +25,10 @@ import {
     type AppStore,
 } from '..';
 import { buildSeed, editLineup, editTitles, LINEUP_ID } from './helpers';
+import { buildFullLineup, buildPlayer, buildRoster, buildTeam } from '../../../test/builders';
+import { createSeededStorage } from '../../../test/createSeededStorage';
+import { isWriteCall, type FakeAsyncStorage } from '../../../test/fakes/asyncStorage';
+import { openStore } from '../../../test/openStore';
 
 const SEED = 20270411;
 

@@ -1,9 +1,9 @@
+import { commitLineupEdit, previewLineupEdit, selectHistory, selectLineup, type AppStore } from '..';
 import { buildFullLineup, buildRoster, buildTag, buildTeam } from '../../../test/builders';
 import { createSeededStorage, type StorageSeed } from '../../../test/createSeededStorage';
 import type { FakeAsyncStorage } from '../../../test/fakes/asyncStorage';
 import { openStore } from '../../../test/openStore';
 import type { Lineup } from '../../domain/records';
-import { commitLineupEdit, previewLineupEdit, selectHistory, selectLineup, type AppStore } from '..';
 
 export const LINEUP_ID = 'lineup-1';
 

@@ -1,5 +1,3 @@
-import { buildFullLineup, buildLineup, buildRoster } from '../../../test/builders';
-import { openStore, restartStore } from '../../../test/openStore';
 import {
     addLineup,
     deletePlayer,
@@ -15,8 +13,10 @@ import {
     undoEdit,
     updatePlayer,
 } from '..';
-import { MAX_CACHED_HISTORY_COUNT } from '../history/slice';
 import { editLineup, editTitles, getEntryTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
+import { buildFullLineup, buildLineup, buildRoster } from '../../../test/builders';
+import { openStore, restartStore } from '../../../test/openStore';
+import { MAX_CACHED_HISTORY_COUNT } from '../history/slice';
 
 async function openEditedLineup(editCount: number) {
     const { store, storage } = await openSeededStore();
@@ -98,7 +98,7 @@ describe('undo and redo', () => {
         expect(getEntryTitles(restartedStore).slice(4)).toEqual(['Edit 2', 'Edit 1', 'Edit 2', 'Edit 3']);
     });
 
-    it('uses the last name of a player who left the lineup, was renamed and was deleted', async () => {
+    it('uses the latest name of a player who left the lineup, was renamed and was deleted', async () => {
         const { store, storage } = await openSeededStore();
         editLineup(store, buildFullLineup(buildRoster(10).slice(1)));
         store.dispatch(updatePlayer('player-1', { name: 'Noah Park' }));

@@ -1,9 +1,22 @@
 import fc from 'fast-check';
 
+import {
+    commitLineupEdit,
+    previewLineupEdit,
+    selectLineup,
+    loadHistory,
+    redoEdit,
+    restoreEntry,
+    retryWrites,
+    selectCanUndo,
+    selectHistory,
+    undoEdit,
+    type AppStore,
+} from '..';
+import { buildSeed, editTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
+import { createLineupEditArbitrary } from '../../../test/arbitraries/lineupEdits';
 import { openStore, restartStore } from '../../../test/openStore';
 import { MAX_HISTORY_ENTRY_COUNT } from '../../domain/history';
-import { loadHistory, redoEdit, restoreEntry, retryWrites, selectCanUndo, selectHistory, undoEdit, type AppStore } from '..';
-import { editTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 
 const SEED = 20270410;
 
@@ -116,5 +129,33 @@ it('returns to the state n edits back after n undos, while that entry is kept', 
             expect(selectCanUndo(store.getState(), LINEUP_ID)).toBe(false);
         }),
         { seed: SEED, numRuns: 15 }
+    );
+});
+
+it('undoes any sequence of lineup edits, one by one, after a restart', async () => {
+    const editsArbitrary = fc.array(createLineupEditArbitrary(buildSeed().players), { maxLength: 40, size: 'max' });
+    const getLineup = (store: AppStore) => ({ ...selectLineup(store.getState(), LINEUP_ID), updatedAt: null });
+    await fc.assert(
+        fc.asyncProperty(editsArbitrary, async (edits) => {
+            const { store, storage } = await openSeededStore();
+            const expectedLineups = [getLineup(store)];
+            for (const edit of edits) {
+                const result = store.dispatch(previewLineupEdit(LINEUP_ID, edit));
+                if (result.status === 'applied') {
+                    store.dispatch(commitLineupEdit(result));
+                    expectedLineups.unshift(getLineup(store));
+                }
+            }
+            const restartedStore = await restartStore(store, storage);
+            await restartedStore.dispatch(loadHistory(LINEUP_ID));
+
+            const lineups = [getLineup(restartedStore)];
+            while (restartedStore.dispatch(undoEdit(LINEUP_ID))) {
+                lineups.push(getLineup(restartedStore));
+            }
+
+            expect(lineups).toEqual(expectedLineups);
+        }),
+        { seed: SEED, numRuns: 40 }
     );
 });

@@ -1,5 +1,3 @@
-import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../test/builders';
-import { restartStore } from '../../../test/openStore';
 import {
     addActiveShare,
     addLineup,
@@ -33,6 +31,8 @@ import {
     type AppStore,
 } from '..';
 import { editLineup, editTitles, LINEUP_ID, openSeededStore } from './helpers';
+import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../test/builders';
+import { restartStore } from '../../../test/openStore';
 
 const TWO_TEAMS = [buildTeam(), buildTeam({ id: 'team-2', name: 'Owls' })];
 
@@ -179,9 +179,10 @@ describe('players', () => {
 });
 
 describe('lineups', () => {
-    const lineups = [1, 2, 3].map((day) =>
-        buildFullLineup(undefined, { id: `lineup-${day}`, updatedAt: `2020-01-0${day}T00:00:00Z` })
-    );
+    const lineups = [1, 2, 3].map((day) => {
+        const time = `2020-01-0${day}T00:00:00Z`;
+        return buildFullLineup(undefined, { id: `lineup-${day}`, createdAt: time, updatedAt: time });
+    });
     const getLineupIds = (store: AppStore) => selectLineups(store.getState()).map(({ id }) => id);
 
     it('lists the last edited lineup first', async () => {

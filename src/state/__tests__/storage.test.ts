@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildLargestLineup } from '../../../test/buildLargestLineup';
-import { buildLineup, buildTeam } from '../../../test/builders';
-import { createSeededStorage } from '../../../test/createSeededStorage';
-import { isWriteCall } from '../../../test/fakes/asyncStorage';
-import { openStore, restartStore } from '../../../test/openStore';
 import {
     createAppStore,
     createTeam,
@@ -24,8 +19,13 @@ import {
     updateSettings,
     updateTeam,
 } from '..';
-import { MAX_VALUE_BYTES } from '../persistence/format';
 import { buildSeed, editTitles, getEntryTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
+import { buildLineup, buildTeam } from '../../../test/builders';
+import { buildLargestLineup } from '../../../test/buildLargestLineup';
+import { createSeededStorage } from '../../../test/createSeededStorage';
+import { isWriteCall } from '../../../test/fakes/asyncStorage';
+import { openStore, restartStore } from '../../../test/openStore';
+import { MAX_VALUE_BYTES } from '../persistence/format';
 
 const CORRUPT_VALUE = '{"formatVersion":1,"da';
 

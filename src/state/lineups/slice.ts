@@ -1,5 +1,6 @@
 import { createEntityAdapter, createSelector, createSlice, freeze, type EntityState, type PayloadAction } from '@reduxjs/toolkit';
 
+import { findLastLineup } from '../../domain/lineup';
 import type { Lineup } from '../../domain/records';
 import { batchAdded, storedDataLoaded } from '../persistence/actions';
 import type { RootState } from '../store';
@@ -7,7 +8,7 @@ import { entryAdded, lineupsDeleted } from './actions';
 
 /**
  * Updating a collection copies all its keys, so an edit to `base` would cost more in a larger store.
- * Edits therefore go to `edited`, which overrides `base`, and every other change merges `edited` into `base`.
+ * Edits therefore go to `edited`, which overrides lineups of `base`, and `saveToBase` merges the two.
  */
 interface LineupsState {
     base: EntityState<Lineup, string>;
@@ -59,10 +60,12 @@ const selectBaseLineups = createSelector([(state: RootState) => state.lineups.ba
 );
 
 const selectUneditedLineups = createSelector(
-    [selectBaseLineups, (state: RootState) => state.lineups.edited.ids],
-    (lineups, editedIds) => {
-        const editedIdSet = new Set(editedIds);
-        return lineups.filter(({ id }) => !editedIdSet.has(id));
+    [selectBaseLineups, (state: RootState) => state.lineups.base.entities, (state: RootState) => state.lineups.edited.ids],
+    (baseLineups, baseLineupsById, editedIds) => {
+        // Unlike `filter`, `indexOf` and `splice` run no callback for each stored lineup.
+        const lineups = baseLineups.slice();
+        editedIds.forEach((id) => lineups.splice(lineups.indexOf(baseLineupsById[id]), 1));
+        return lineups;
     }
 );
 
@@ -76,10 +79,7 @@ export function selectLineup({ lineups }: RootState, lineupId: string): Lineup |
     return lineups.edited.entities[lineupId] ?? lineups.base.entities[lineupId];
 }
 
-/** Returns the team's last edited lineup that has a player in it. */
-export function selectLastLineup(state: RootState, teamId: string, exceptLineupId?: string): Lineup | undefined {
-    return selectLineups(state).find(
-        (lineup) =>
-            lineup.teamId === teamId && lineup.id !== exceptLineupId && lineup.slots.some(({ playerId }) => playerId !== null)
-    );
+/** Returns the source for "Use last lineup". It scans every lineup, so select it only while the open lineup is empty. */
+export function selectLastLineup(state: RootState, teamId: string, exceptLineupId = ''): Lineup | undefined {
+    return findLastLineup(selectLineups(state), { id: exceptLineupId, teamId });
 }

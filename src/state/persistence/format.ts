@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { KeyValuePair } from './keyValueStorage';
 import {
     activeShareSchema,
     FORMAT_VERSION,
@@ -12,7 +13,6 @@ import {
     teamSchema,
     type HistoryEntry,
 } from '../../domain/records';
-import type { KeyValuePair } from './keyValueStorage';
 
 // docs/data-formats.md describes the keys and values that this module defines.
 
@@ -35,7 +35,7 @@ export const RECORD_SCHEMAS = {
     team: teamSchema,
     tag: tagSchema,
     player: playerSchema,
-    /** The last name and number of a deleted player, for history entries that still refer to the player. */
+    /** The name and number that a player had when deleted, for history entries that still refer to the player. */
     deletedPlayer: playerSchema.pick({ id: true, teamId: true, name: true, nameReading: true, jerseyNumber: true }),
     lineup: z.object({ lineup: lineupSchema, history: historyIndexSchema }),
     share: activeShareSchema,

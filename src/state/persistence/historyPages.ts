@@ -1,8 +1,8 @@
-import { getFirstSeq } from '../../domain/history';
-import type { HistoryEntry } from '../../domain/records';
 import { decodeValue, encodePage, getPageKey, historyPageSchema, MAX_SAFE_VALUE_LENGTH, type HistoryIndex } from './format';
 import type { KeyValuePair, KeyValueStorage } from './keyValueStorage';
 import { readValues } from './readValues';
+import { getFirstSeq } from '../../domain/history';
+import type { HistoryEntry } from '../../domain/records';
 
 export const HISTORY_PAGE_SIZE = 10;
 
@@ -59,22 +59,19 @@ export async function readPages(
     lineupId: string,
     { lastSeq, pageSeqs }: HistoryIndex
 ): Promise<StoredHistory> {
-    const keys = pageSeqs.map((pageSeq) => getPageKey(lineupId, pageSeq));
-    const storedValues = await readValues(storage, keys);
     const history: StoredHistory = { entries: [], isComplete: true };
-    keys.forEach((key, pageIndex) => {
-        const value = pendingValues.get(key) ?? storedValues.get(key);
-        if (value === null) {
-            return;
-        }
+    // One read per page, so that touches are handled between pages instead of after all 200 entries are validated.
+    for (const [pageIndex, pageSeq] of pageSeqs.entries()) {
+        const key = getPageKey(lineupId, pageSeq);
+        const value = pendingValues.get(key) ?? (await readValues(storage, [key])).get(key);
         const page = decodeValue(value ?? '', historyPageSchema);
         if (page.status === 'valid') {
             // A stop between an edit's two writes leaves an entry that the index does not cover.
             const endSeq = pageSeqs[pageIndex + 1] ?? lastSeq + 1;
             history.entries.push(...page.data.filter(({ seq }) => seq < endSeq));
-        } else {
+        } else if (value !== null) {
             history.isComplete = false;
         }
-    });
+    }
     return history;
 }

@@ -1,4 +1,3 @@
-import type { ActiveShare, HistoryEntry, Lineup, Player, Settings, Tag, Team } from '../../domain/records';
 import {
     BATCH_KEY_PREFIX,
     encodePage,
@@ -15,6 +14,7 @@ import type { KeyValuePair, KeyValueStorage } from './keyValueStorage';
 import { readRecords, type ReadProblems } from './readRecords';
 import type { RecordKeys } from './recordKeys';
 import { WriteQueue } from './writeQueue';
+import type { ActiveShare, HistoryEntry, Lineup, Player, Settings, Tag, Team } from '../../domain/records';
 
 type PlainRecordKind = Exclude<RecordKind, 'settings' | 'lineup'>;
 
