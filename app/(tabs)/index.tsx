@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/components/common';
+export { LineupsScreen as default } from '../../src/components/lineups/LineupsScreen';

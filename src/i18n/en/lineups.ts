@@ -13,7 +13,6 @@ export const lineups = {
         empty: 'Empty',
         openSpots_one: '{{count}} open spot',
         openSpots_other: '{{count}} open spots',
-        needsReview: 'Needs a check',
         inning: 'Inning {{inning}}',
         finished: 'Played',
     },
@@ -25,7 +24,7 @@ export const lineups = {
         date: 'Edited {{date}}',
     },
     menu: { label: 'Options for {{title}}', open: 'Open', editDetails: 'Edit details', duplicate: 'Duplicate' },
-    copySuffix: ' (copy)',
+    copyTitle: '{{title}} (copy)',
     duplicated: 'Lineup duplicated',
     delete: {
         title: 'Delete {{title}}?',

@@ -11,7 +11,6 @@ export const lineups: typeof english = {
         empty: '未入力',
         openSpots_one: '空き{{count}}',
         openSpots_other: '空き{{count}}',
-        needsReview: '要確認',
         inning: '試合中 {{inning}}回',
         finished: '試合終了',
     },
@@ -23,7 +22,7 @@ export const lineups: typeof english = {
         date: '{{date}}に編集',
     },
     menu: { label: '{{title}}のメニュー', open: '開く', editDetails: '試合情報を編集', duplicate: '複製' },
-    copySuffix: '（コピー）',
+    copyTitle: '{{title}}（コピー）',
     duplicated: 'オーダーを複製しました',
     delete: {
         title: '「{{title}}」を削除しますか？',

@@ -1,0 +1,1 @@
+export { TeamFormScreen as default } from '../../../src/components/teams/TeamFormScreen';

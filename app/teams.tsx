@@ -1,0 +1,1 @@
+export { TeamsAndTagsScreen as default } from '../src/components/teams/TeamsAndTagsScreen';

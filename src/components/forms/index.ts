@@ -1,0 +1,4 @@
+export * from './FormSection';
+export * from './FormSheet';
+export * from './MoreDetails';
+export * from './selection';

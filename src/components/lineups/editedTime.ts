@@ -1,0 +1,30 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { TFunction } from 'i18next';
+
+import type { Language } from '../../domain/records';
+import { formatDate } from '../../i18n/dates';
+
+const MINUTES_PER_HOUR = 60;
+
+/** An `updatedAt` later than `now` reads as "just now". */
+export function formatEditedTime(updatedAt: string, now: number, t: TFunction, language: Language): string {
+    const minuteCount = differenceInMinutes(now, updatedAt);
+    if (minuteCount < 1) {
+        return t('lineups.edited.now');
+    }
+    if (minuteCount < MINUTES_PER_HOUR) {
+        return t('lineups.edited.minutes', { minuteCount });
+    }
+    const dayCount = differenceInCalendarDays(now, updatedAt);
+    if (dayCount === 0) {
+        return t('lineups.edited.hours', { hourCount: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+    }
+    if (dayCount === 1) {
+        return t('lineups.edited.yesterday');
+    }
+    return t('lineups.edited.date', {
+        date: formatDate(updatedAt, isSameYear(now, updatedAt) ? 'monthDay' : 'fullDate', language),
+    });
+}
