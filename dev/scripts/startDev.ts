@@ -34,9 +34,9 @@ const { commands, result } = concurrently(
             command: `expo start dev --port ${PREVIEW_PORT} ${hostFlag}`,
             env: { ...HEADLESS_ENVIRONMENT, EXPO_PUBLIC_API_PORT: API_PORT },
         },
-        { name: 'server', command: `tsx dev/scripts/startServer.ts ${hostFlag}` },
+        { name: 'server', command: `node --import tsx dev/scripts/startServer.ts ${hostFlag}` },
     ],
-    { cwd: PROJECT_DIRECTORY, prefixColors: ['auto'], successCondition: '!command-server' }
+    { cwd: PROJECT_DIRECTORY, prefixColors: ['auto'], successCondition: 'command-phone' }
 );
 
 // The app works without the share server, so only a bundler's exit stops the rest. In a terminal, Expo consumes Ctrl-C and exits.
