@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
     '@reduxjs',
     '@exodus/bytes',
     'jschardet',
+    'iconv-lite',
 ];
 
 const sharedOptions = {

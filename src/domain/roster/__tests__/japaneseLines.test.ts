@@ -1,0 +1,85 @@
+import { summarizeLines } from '../../../../test/rosterSummary';
+
+const CASES = [
+    {
+        kind: 'kanji positions in brackets',
+        lines: ['明日のスタメンです', '1（中）佐藤', '2（二）中村', '3（遊）三浦', '4（一）一ノ瀬', 'よろしくお願いします。'],
+        expected: ['佐藤||CF', '中村||2B', '三浦||SS', '一ノ瀬||1B'],
+    },
+    {
+        kind: 'circled numbers, and substitutes on one line',
+        lines: ['①佐藤 翼(遊) #6', '②鈴木 蓮(投) #18', '控え：高橋、伊藤'],
+        expected: ['佐藤 翼|6|SS', '鈴木 蓮|18|P', '高橋', '伊藤'],
+    },
+    {
+        kind: 'no spaces',
+        lines: ['１番センター佐藤', '２番セカンド中村', '３番投手三浦'],
+        expected: ['佐藤||CF', '中村||2B', '三浦||P'],
+    },
+    {
+        kind: 'single kanji positions',
+        lines: ['1番 中 佐藤', '2番 遊 中村', '3番 一 三浦'],
+        expected: ['佐藤||CF', '中村||SS', '三浦||1B'],
+    },
+    {
+        kind: 'labelled jersey numbers',
+        lines: ['背番号10 佐藤翼 ショート', '背番号：1 鈴木蓮 ピッチャー・ファースト'],
+        expected: ['佐藤翼|10|SS', '鈴木蓮|1|P/1B'],
+    },
+    {
+        kind: 'jersey numbers followed by 番',
+        lines: ['10番 佐藤翼', '3番 鈴木蓮', '25番 高橋陸'],
+        expected: ['佐藤翼|10', '鈴木蓮|3', '高橋陸|25'],
+    },
+    {
+        kind: 'headings for each position',
+        lines: ['【投手】', '・佐藤 翼 18', '・鈴木 蓮 11', '【外野手】', '・高橋 陸 7'],
+        expected: ['佐藤 翼|18|P', '鈴木 蓮|11|P', '高橋 陸|7|OF'],
+    },
+    {
+        kind: 'names that are position characters',
+        lines: ['田中 一', '中 一郎', '加藤 一二三'],
+        expected: ['田中 一', '中 一郎', '加藤 一二三'],
+    },
+    {
+        kind: 'a name that is a position character beside a position',
+        lines: ['7 田中 一 投手', '8 中 一郎 外野手'],
+        expected: ['田中 一|7|P', '中 一郎|8|OF'],
+    },
+    {
+        kind: 'readings, grades and hands',
+        lines: ['背番号 氏名 学年 守備', '1 佐藤 翼（さとう つばさ） 6年 投手 右投左打', '2 沼尻 ひなた 5年 捕手'],
+        expected: ['佐藤 翼|1|P||LR|さとう つばさ', '沼尻 ひなた|2|C'],
+    },
+    {
+        kind: 'a lineup card with position numbers',
+        lines: ['1 8 佐藤 翼 18', '2 4 鈴木 蓮 7', '3 6 高橋 陸 1'],
+        expected: ['佐藤 翼|18|CF', '鈴木 蓮|7|2B', '高橋 陸|1|SS'],
+    },
+    {
+        kind: 'a position number after the batting order',
+        lines: ['1番 8 佐藤', '2番 4 鈴木', '3番 6 高橋'],
+        expected: ['佐藤||CF', '鈴木||2B', '高橋||SS'],
+    },
+    {
+        kind: 'a message with the date and staff',
+        lines: ['4/10(土) 8:30集合', '青葉イーグルス 対 緑ベアーズ', '監督 梶浦正道 30', '10佐藤翼', '鈴木蓮1'],
+        expected: ['梶浦正道|30', '佐藤翼|10', '鈴木蓮|1'],
+    },
+    {
+        kind: 'names on one line',
+        lines: ['佐藤、鈴木、高橋、伊藤'],
+        expected: ['佐藤', '鈴木', '高橋', '伊藤'],
+    },
+    {
+        kind: 'middle dots between the fields',
+        lines: ['1番・遊撃・佐藤', '2番・中堅・マイケル・ドラン'],
+        expected: ['佐藤||SS', 'マイケル・ドラン||CF'],
+    },
+];
+
+describe('Japanese lists with no columns', () => {
+    it.each(CASES)('reads $kind', ({ lines, expected }) => {
+        expect(summarizeLines(lines)).toEqual(expected);
+    });
+});

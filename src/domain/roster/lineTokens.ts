@@ -1,0 +1,107 @@
+import { isHandPair } from './hands';
+import { isPositionText, joinPositionPhrases } from './positionWords';
+import { hasLetter, isKana, isNameSuffix, normalizeText } from './values';
+
+export type TokenKind = 'word' | 'number' | 'jerseyNumber' | 'position' | 'hands' | 'reading' | 'gap' | 'comma' | 'other';
+
+export interface Token {
+    kind: TokenKind;
+    text: string;
+}
+
+export interface TokenizedLine {
+    text: string;
+    /** The leading "1.", "①" or "1番" as its digits, "" for a bullet, and null when the line has no list marker. */
+    marker: string | null;
+    tokens: Token[];
+}
+
+const CHAT_PREFIX = /^(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+,? \d\d?:\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
+const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\))|(?:st|nd|rd|th)[:.])|[-•・●○◯◦▪>*](?!\S*\*))/;
+/** Position words that are also initials or names: Mike C, 田中 一, ライト. */
+const AMBIGUOUS_POSITION = /^(?:[pc一二三左中右内外]|ライト)$/i;
+const STAFF_WORD =
+    /^(?:head|asst\.?|assistant|coach|manager|captain|capt\.?|sub|監督|コーチ|主将|副主将|キャプテン|マネージャー|先発|控え|補欠|ベンチ|助っ人)$/i;
+
+/** Rewrites that make each token a word of its own. ";" stands for any punctuation that ends a name. */
+const REWRITES: [RegExp, string][] = [
+    [/\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\d+:\d\d/g, ' ; '],
+    [/(?:#|\bno\.?|\bnumber|\bjersey(?: ?#)?|背番号?):? ?(\d+)番?/gi, ' #$1 '],
+    [/\(([\u3040-\u30ff ]+)\)/g, ' ; $1 ; '],
+    [/ [-/]+ |[–—―:|()[\]【】「」<>→…=]|\.{2,}/g, ' ; '],
+    [/[,、]/g, ' , '],
+    [/[*_~\p{Extended_Pictographic}\ufe0f\u200d\u{1f3fb}-\u{1f3ff}]/gu, ' '],
+    // Japanese has no spaces between a number, a position word and a name.
+    [/(^| )(\d+)(?=[\u3040-\u9fff])(?![年塁歳才番月日名人時])/g, '$1$2 '],
+    [/([\u3040-\u9fff])(\d+)(?= |$)/g, '$1 $2'],
+    [/(ピッチャー|キャッチャー|ファースト|セカンド|サード|ショート|レフト|センター|ライト)・?(?=[\u3400-\u9fff])/g, '$1 '],
+    [/([\u3400-\u9fff])・?(ピッチャー|キャッチャー|ファースト|セカンド|サード|ショート|レフト|センター|ライト)/g, '$1 $2'],
+    [/(?:[投捕]|[一二三]塁|遊撃|[左右]翼|中堅|[内外]野)手/g, ' $& '],
+];
+
+/** The first rule that matches gives a word its kind. */
+const TOKEN_RULES: [TokenKind, (word: string) => boolean][] = [
+    ['gap', (word) => word === '\t'],
+    ['comma', (word) => word === ','],
+    ['jerseyNumber', (word) => /^#\d+$/.test(word)],
+    ['number', (word) => /^\d{1,3}番?$/.test(word)],
+    ['hands', isHandPair],
+    ['position', (word) => isPositionText(word) || /^[1-9](?:\/[1-9]){2,}$/.test(word)],
+    ['other', (word) => STAFF_WORD.test(word) || /\d\D*\d|^\d|\d年|@/.test(word)],
+    ['word', hasLetter],
+];
+
+export function isCertainPosition({ kind, text }: Token): boolean {
+    return kind === 'position' && !AMBIGUOUS_POSITION.test(text);
+}
+
+/** "Ota-7" and "遊撃・佐藤" are two tokens, while "P/1B", "R/R" and "Nguyen-Bell" are one. */
+function splitCompound(word: string): string[] {
+    if (isPositionText(word) || isHandPair(word) || !hasLetter(word) || word.includes('@')) {
+        return [word];
+    }
+    const isDetail = (part: string): boolean => /^\d+$/.test(part) || (isPositionText(part) && !AMBIGUOUS_POSITION.test(part));
+    return word
+        .replace(/[^・-]+/g, (part) => (isDetail(part) ? `/${part}/` : part))
+        .split('/')
+        .map((part) => part.replace(/^[・-]|[・-]$/g, ''));
+}
+
+function splitWords(text: string): string[] {
+    const rewrittenText = REWRITES.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+    return (joinPositionPhrases(rewrittenText).match(/\t|\S+/g) ?? []).flatMap(splitCompound);
+}
+
+export function tokenizeLine(line: string): TokenizedLine {
+    // NFKC turns ① into a plain digit, which would then read as a jersey number.
+    const markedLine = line.replace(/^\s*([①-⑳]|\d(?=\ufe0f?\u20e3))(?:\ufe0f?\u20e3)?/, '$1.');
+    const text = markedLine
+        .split('\t')
+        .map(normalizeText)
+        .join('\t')
+        .trim()
+        .replace(CHAT_PREFIX, '')
+        .replace(/^"([^"]*)"$/, '$1');
+    const markerMatch = LIST_MARKER.exec(text);
+    const tokens = splitWords(text.slice(markerMatch?.[0].length))
+        .filter(Boolean)
+        .map((word): Token => ({ kind: TOKEN_RULES.find(([, matches]) => matches(word))?.[0] ?? 'other', text: word }));
+
+    tokens.forEach((token, index) => {
+        const previous = tokens[index - 1];
+        if (token.kind === 'comma' && previous?.kind === 'word' && isNameSuffix(tokens[index + 1]?.text ?? '')) {
+            token.kind = 'word';
+        } else if (token.kind === 'word' && isKana(token.text) && isReadingAt(tokens, index)) {
+            token.kind = 'reading';
+        }
+    });
+    return { text, marker: markerMatch ? (markerMatch[1] ?? '') : null, tokens };
+}
+
+/** Kana is a reading when it follows a name in brackets, or follows both parts of a name. */
+function isReadingAt(tokens: Token[], index: number): boolean {
+    const previousWords = tokens.slice(0, index).filter(({ kind }) => kind === 'word');
+    const isAfterKanjiName = previousWords.some(({ text }) => /[\u3400-\u9fff]/.test(text));
+    const previous = tokens[index - 1];
+    return isAfterKanjiName && (previous.text === ';' || previous.kind === 'reading' || previousWords.length >= 2);
+}

@@ -1,0 +1,75 @@
+export interface Point {
+    x: number;
+    y: number;
+}
+
+export interface RecognizedLine {
+    text: string;
+    /** In image pixels, clockwise from the text's own top left corner. */
+    corners: readonly [Point, Point, Point, Point];
+}
+
+/** A line in the coordinates of the straightened page. */
+interface LineBox {
+    text: string;
+    left: number;
+    right: number;
+    centerY: number;
+    height: number;
+}
+
+/** Lines share a row when their centers are closer than this share of the taller line's height. */
+const ROW_TOLERANCE = 0.6;
+/** A gap of more than this many line heights separates columns rather than words. */
+const COLUMN_GAP = 1.5;
+
+/** Returns the page's tilt in radians. Summing the top edges lets long lines, whose angle is the most precise, count the most. */
+function measureTilt(lines: RecognizedLine[]): number {
+    const sumEdges = (axis: keyof Point): number =>
+        lines.reduce((sum, { corners }) => sum + corners[1][axis] - corners[0][axis], 0);
+    return Math.atan2(sumEdges('y'), sumEdges('x'));
+}
+
+function straightenLine({ text, corners }: RecognizedLine, tilt: number): LineBox {
+    const xValues = corners.map(({ x, y }) => x * Math.cos(tilt) + y * Math.sin(tilt));
+    const yValues = corners.map(({ x, y }) => y * Math.cos(tilt) - x * Math.sin(tilt));
+    const [top, bottom] = [(yValues[0] + yValues[1]) / 2, (yValues[2] + yValues[3]) / 2];
+    return {
+        text,
+        left: Math.min(...xValues),
+        right: Math.max(...xValues),
+        centerY: (top + bottom) / 2,
+        height: Math.abs(bottom - top),
+    };
+}
+
+/** Returns the vertical distance from the row's last box to `box`, in line heights. */
+function measureDistance(row: LineBox[], box: LineBox): number {
+    const lastBox = row[row.length - 1];
+    return Math.abs(lastBox.centerY - box.centerY) / Math.max(lastBox.height, box.height);
+}
+
+function joinRow(row: LineBox[]): string {
+    const isNewColumn = (index: number): boolean => row[index].left - row[index - 1].right > row[index].height * COLUMN_GAP;
+    return row.map(({ text }, index) => (index === 0 ? text : `${isNewColumn(index) ? '\t' : ' '}${text}`)).join('');
+}
+
+/**
+ * Returns the page's rows from top to bottom. The recognizer's own order is no guide, because it can list a table column by
+ * column. Rows grow from left to right, each line joining its nearest neighbor, so that they follow a curved or skewed page.
+ */
+export function buildRecognizedRows(lines: RecognizedLine[]): string[] {
+    const tilt = measureTilt(lines);
+    const boxes = lines.map((line) => straightenLine(line, tilt)).sort((first, second) => first.left - second.left);
+    const rows: LineBox[][] = [];
+    for (const box of boxes) {
+        const distances = rows.map((row) => measureDistance(row, box));
+        const minDistance = Math.min(...distances);
+        if (minDistance < ROW_TOLERANCE) {
+            rows[distances.indexOf(minDistance)].push(box);
+        } else {
+            rows.push([box]);
+        }
+    }
+    return rows.sort(([first], [second]) => first.centerY - second.centerY).map(joinRow);
+}

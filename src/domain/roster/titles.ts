@@ -1,0 +1,24 @@
+import { isPositionText } from './positionWords';
+
+/** Signs of a title, a note or a chat message, none of which occurs in a name. */
+const TITLE_PATTERNS = [
+    /\b(?:rosters?|line-?ups?|batting order|teams?|squad|players|season|league|division|tournament|schedule|varsity|games?)\b/i,
+    /\b(?:baseball|softball|practice|starters|subs|reserves|staff|coaches|totals?|updated|printed|generated|exported|report|list|vs)\b/i,
+    /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|today|tonight|tomorrow|thanks?|please|everyone|hello|hey|see you|let me)\b/i,
+    /\b(?:\d\d?u|u\d\d?|20\d\d|(?:page|week) \d+|\d\d?(?::\d\d)? ?[ap]m|\d\d?:\d\d)\b/i,
+    /名簿|一覧|オーダー|スタメン|メンバー|選手|チーム|クラブ|野球|少年団|大会|試合|集合|年度|年生|曜|合計|以上|スタッフ|令和| 対 |\d月\d/,
+    /^(?:[a-z]{3,4}\.?,? )?\d\d?\/\d\d?(?![\d/])|^(?:hi|ok|good|here|here['’]s) /i,
+    /です|ます|ません|ください|お願い|よろしく|お疲れ/,
+    /^(?:[■□◆◇▼▽★☆※【<≪《〈].*|sep=.?|```.*|# \D*|.*[:!?。])$/,
+];
+const MAX_NAME_WORD_COUNT = 6;
+
+export function isTitle(text: string): boolean {
+    return text.split(' ').length > MAX_NAME_WORD_COUNT || TITLE_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+/** Returns the position words of a heading such as "Pitchers (5):" or "【投手】", and "" for any other text. */
+export function parseSectionHeading(text: string): string {
+    const words = text.replace(/\(\d+[名人]?\)/, '').replace(/^[^\p{L}\p{N}]+|陣?[^\p{L}\p{N}]*$/gu, '');
+    return isPositionText(words) ? words : '';
+}
