@@ -1,3 +1,4 @@
+import { getCurrentInning, isPlayerAvailable, isSlotSkipped } from '../lineup';
 import { getFieldingPositions, OUTFIELD_POSITIONS, type FieldingPosition, type Position } from '../positions';
 import { MAX_INNING, type Game, type InningPlan, type Lineup, type LineupSlot } from '../records';
 
@@ -28,7 +29,7 @@ export interface InningGrid {
     rows: InningGridRow[];
 }
 
-export const FULL_AVAILABILITY: Availability = { firstInning: 1, lastInning: MAX_INNING };
+const FULL_AVAILABILITY: Availability = { firstInning: 1, lastInning: MAX_INNING };
 const EMPTY_PLAN: InningPlan = { inningCount: 6, futureInnings: [], locks: [], availability: {} };
 
 export function getInningPlan(lineup: Lineup): InningPlan {
@@ -61,24 +62,21 @@ function getCell(lineup: Lineup, slot: LineupSlot, playerId: string, inning: num
     if (completedInning) {
         return playerId in completedInning ? convertToCell(completedInning[playerId]) : 'absent';
     }
-    const { firstInning, lastInning } = getAvailability(lineup, playerId);
-    if (lineup.absentPlayerIds.includes(playerId) || inning < firstInning || inning > lastInning) {
-        return 'absent';
-    }
-    const position =
-        inning === (lineup.game?.inning ?? 1)
-            ? slot.position
-            : getInningPlan(lineup).futureInnings.find((column) => column.inning === inning)?.assignments[playerId];
+    const isCurrentInning = inning === getCurrentInning(lineup);
+    const position = isCurrentInning
+        ? slot.position
+        : getInningPlan(lineup).futureInnings.find((column) => column.inning === inning)?.assignments[playerId];
     const cell = position ? convertToCell(position) : 'unplanned';
-    // A change of `outfielderCount` leaves planned positions that the field no longer has.
-    return isFieldingCell(cell) && !getFieldingPositions(lineup.outfielderCount).includes(cell) ? 'unplanned' : cell;
+    // A player whom the coach puts on the field during the game is there, whatever `availability` expected.
+    const isFieldingNow = lineup.game !== null && isCurrentInning && isFieldingCell(cell) && !isSlotSkipped(lineup, slot);
+    return isFieldingNow || isPlayerAvailable(lineup, playerId, inning) ? cell : 'absent';
 }
 
 /** Joins the completed innings, the field and the planned innings into one table. A finished game has only the innings played. */
 export function buildInningGrid(lineup: Lineup): InningGrid {
     const { game } = lineup;
     const plan = getInningPlan(lineup);
-    const currentInning = game?.inning ?? 1;
+    const currentInning = getCurrentInning(lineup);
     const inningCount = game?.isFinished ? currentInning : Math.max(plan.inningCount, currentInning);
     const rows = lineup.slots.flatMap((slot) => {
         const { playerId, order } = slot;

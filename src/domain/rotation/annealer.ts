@@ -1,0 +1,163 @@
+import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+
+export interface RowScore {
+    /** The weighted count of violated constraints within the row. */
+    penalty: number;
+    /** Ranks tables of equal penalty. */
+    cost: number;
+    /** All that `getSharedPenalty` reads of the row. */
+    sharedKey: number;
+}
+
+/** A table to improve by swapping values between rows. Each column keeps the values that it starts with. */
+export interface SearchProblem<Value> {
+    initialRows: readonly (readonly Value[])[];
+    /** By row and column. */
+    isMovable: readonly (readonly boolean[])[];
+    /** By row: the values that a swap never gives it. */
+    forbiddenValues: readonly (readonly Value[])[];
+    /** With `needsCost` false, the score's `cost` is ignored and need not be computed. */
+    scoreRow: (rowIndex: number, values: readonly Value[], needsCost: boolean) => RowScore;
+    /** The penalty of the constraints that span rows. */
+    getSharedPenalty: (sharedKeys: readonly number[]) => number;
+}
+
+export interface Solution<Value> {
+    rows: readonly (readonly Value[])[];
+    penalty: number;
+    cost: number;
+}
+
+export interface StepSettings {
+    temperature: number;
+    /** The cost that one unit of penalty equals when a move is judged. */
+    penaltyWeight: number;
+    /** The chance that a swap of two rows extends to one more column, which lets it keep the rows' totals. */
+    extensionProbability: number;
+}
+
+/** How often `pickRow` draws again to find a row with a penalty. */
+const MAX_REDRAW_COUNT = 8;
+
+/** Simulated annealing that remembers the best table it visits. A move swaps two rows' values and scores only those two rows. */
+export class Annealer<Value> {
+    best: Solution<Value>;
+    private readonly rows: (readonly Value[])[];
+    private readonly scores: RowScore[];
+    private readonly sharedKeys: number[];
+    private readonly movableRowIndexes: number[][];
+    private readonly movableColumnIndexes: number[];
+    private sharedPenalty: number;
+    private penalty: number;
+    private cost: number;
+
+    constructor(
+        private readonly problem: SearchProblem<Value>,
+        private readonly random: RandomGenerator,
+        private readonly needsCost: boolean
+    ) {
+        this.rows = [...problem.initialRows];
+        this.scores = this.rows.map((values, rowIndex) => problem.scoreRow(rowIndex, values, needsCost));
+        this.sharedKeys = this.scores.map(({ sharedKey }) => sharedKey);
+        this.sharedPenalty = problem.getSharedPenalty(this.sharedKeys);
+        this.penalty = this.scores.reduce((sum, { penalty }) => sum + penalty, this.sharedPenalty);
+        this.cost = this.scores.reduce((sum, { cost }) => sum + cost, 0);
+        this.best = { rows: [...this.rows], penalty: this.penalty, cost: this.cost };
+        this.movableRowIndexes = (this.rows[0] ?? []).map((_, columnIndex) =>
+            this.rows.flatMap((_values, rowIndex) => (problem.isMovable[rowIndex][columnIndex] ? rowIndex : []))
+        );
+        this.movableColumnIndexes = this.movableRowIndexes.flatMap((rowIndexes, columnIndex) =>
+            rowIndexes.length > 1 ? columnIndex : []
+        );
+    }
+
+    get canMove(): boolean {
+        return this.movableColumnIndexes.length > 0;
+    }
+
+    /** Stops early once nothing is left to improve. */
+    runSteps(stepCount: number, settings: StepSettings): void {
+        for (let step = 0; step < stepCount && (this.needsCost || this.penalty > 0); step++) {
+            this.tryMove(settings);
+        }
+    }
+
+    private pickIndex(indexes: readonly number[]): number {
+        return indexes[Math.floor(uniformFloat32(this.random) * indexes.length)];
+    }
+
+    private pickRow(rowIndexes: readonly number[]): number {
+        let rowIndex = this.pickIndex(rowIndexes);
+        const redrawCount = this.penalty > this.sharedPenalty ? MAX_REDRAW_COUNT : 0;
+        for (let attempt = 0; attempt < redrawCount && this.scores[rowIndex].penalty === 0; attempt++) {
+            rowIndex = this.pickIndex(rowIndexes);
+        }
+        return rowIndex;
+    }
+
+    private canSwap(first: number, second: number, column: number): boolean {
+        const { isMovable, forbiddenValues } = this.problem;
+        const firstValue = this.rows[first][column];
+        const secondValue = this.rows[second][column];
+        return (
+            firstValue !== secondValue &&
+            isMovable[first][column] &&
+            isMovable[second][column] &&
+            !forbiddenValues[first].includes(secondValue) &&
+            !forbiddenValues[second].includes(firstValue)
+        );
+    }
+
+    private tryMove({ temperature, penaltyWeight, extensionProbability }: StepSettings): void {
+        const column = this.pickIndex(this.movableColumnIndexes);
+        const first = this.pickRow(this.movableRowIndexes[column]);
+        const second = this.pickIndex(this.movableRowIndexes[column]);
+        if (!this.canSwap(first, second, column)) {
+            return;
+        }
+        const firstRow = this.rows[first].slice();
+        const secondRow = this.rows[second].slice();
+        let nextColumn = column;
+        do {
+            firstRow[nextColumn] = this.rows[second][nextColumn];
+            secondRow[nextColumn] = this.rows[first][nextColumn];
+            nextColumn = this.pickIndex(this.movableColumnIndexes);
+        } while (uniformFloat32(this.random) < extensionProbability && this.canSwap(first, second, nextColumn));
+
+        const { problem, scores, sharedKeys } = this;
+        const firstScore = problem.scoreRow(first, firstRow, this.needsCost);
+        const secondScore = problem.scoreRow(second, secondRow, this.needsCost);
+        const rowPenaltyChange = firstScore.penalty + secondScore.penalty - scores[first].penalty - scores[second].penalty;
+        const costChange = firstScore.cost + secondScore.cost - scores[first].cost - scores[second].cost;
+        // Drawing the acceptance threshold first rejects most moves before the shared penalty, the slowest part, is computed.
+        const maxIncrease = -temperature * Math.log(1 - uniformFloat32(this.random));
+        const maxSharedPenalty = this.sharedPenalty - rowPenaltyChange + (maxIncrease - costChange) / penaltyWeight;
+        if (maxSharedPenalty < 0) {
+            return;
+        }
+        let { sharedPenalty } = this;
+        if (firstScore.sharedKey !== sharedKeys[first] || secondScore.sharedKey !== sharedKeys[second]) {
+            const nextKeys = sharedKeys.slice();
+            nextKeys[first] = firstScore.sharedKey;
+            nextKeys[second] = secondScore.sharedKey;
+            sharedPenalty = problem.getSharedPenalty(nextKeys);
+        }
+        if (sharedPenalty > maxSharedPenalty) {
+            return;
+        }
+
+        this.rows[first] = firstRow;
+        this.rows[second] = secondRow;
+        scores[first] = firstScore;
+        scores[second] = secondScore;
+        sharedKeys[first] = firstScore.sharedKey;
+        sharedKeys[second] = secondScore.sharedKey;
+        this.penalty += rowPenaltyChange + sharedPenalty - this.sharedPenalty;
+        this.sharedPenalty = sharedPenalty;
+        this.cost += costChange;
+        if (this.penalty < this.best.penalty || (this.penalty === this.best.penalty && this.cost < this.best.cost)) {
+            this.best = { rows: [...this.rows], penalty: this.penalty, cost: this.cost };
+        }
+    }
+}

@@ -1,0 +1,36 @@
+import type { RosterPosition } from '../src/domain/positions';
+import { TEAM_DEFAULTS, type Lineup, type RotationRules } from '../src/domain/records';
+import { buildInningGrid, type InningCell } from '../src/domain/rotation/inningGrid';
+import type { PlanRequest } from '../src/domain/rotation/planner';
+import { buildFullLineup, buildRoster } from './builders';
+
+interface PlanOptions {
+    playerCount?: number;
+    inningCount?: number;
+    rules?: Partial<RotationRules>;
+    /** By player id. */
+    blockedPositions?: Record<string, RosterPosition[]>;
+}
+
+/** Builds a request for an "Everyone bats" lineup of `buildRoster(playerCount)` with only the first inning set. */
+export function buildPlanRequest({ playerCount = 12, inningCount = 6, rules, blockedPositions }: PlanOptions = {}): PlanRequest {
+    const roster = buildRoster(playerCount).map((player) => ({ ...player, blockedPositions: blockedPositions?.[player.id] ?? [] }));
+    const inningPlan = { inningCount, futureInnings: [], locks: [], availability: {} };
+    return {
+        lineup: buildFullLineup(roster, { battingFormat: 'everyone', inningPlan }),
+        rules: { ...TEAM_DEFAULTS.rotationRules, ...rules },
+        roster,
+        seasonBenchCounts: new Map(),
+        seed: 1,
+    };
+}
+
+/** Returns the cells of `inning`, in batting order. */
+export function getColumn(lineup: Lineup, inning: number): InningCell[] {
+    return buildInningGrid(lineup).rows.map(({ cells }) => cells[inning - 1]);
+}
+
+/** Returns the cells of `playerId`, in inning order. */
+export function getCells(lineup: Lineup, playerId: string): InningCell[] {
+    return buildInningGrid(lineup).rows.flatMap((row) => (row.playerId === playerId ? row.cells : []));
+}
