@@ -1,11 +1,11 @@
-import type { SpotPosition } from '../positions';
+import type { Position, SpotPosition } from '../positions';
 import { PITCHER_ORDER, type Lineup, type LineupSlot } from '../records';
-import { findSlotByOrder, findSlotByPosition, getBatterIds, getSlotsWithPitcher, getSpots, isSlotSkipped } from './alignment';
-import { describeChanges, formatBattingOrder } from './changeDescriptions';
+import { findSlotByOrder, findSlotByPosition, getBatterIds, getSlotsWithPitcher, getSpots } from './alignment';
+import { describeChanges, formatBattingOrder, getChangedSlots } from './changeDescriptions';
 import type { EditContext, EditMessage, EditResult, LineupEdit } from './edit';
 import { enterPlayer, getReentryWarnings, refuseNonBenchPlayer, refuseUnavailablePlayer, type PlayerEntry } from './entry';
 import { finishEdit } from './finishEdit';
-import { createEditMessage, refuseEdit } from './messages';
+import { createEditMessage, refuseEdit, UNCHANGED } from './messages';
 import { reserveSlot, swapPositions, updateSlot } from './slots';
 
 /** A player enters slot `order` at its position, or that slot trades positions with the slot that has `position`. */
@@ -14,8 +14,19 @@ export type LineupChange = ({ type: 'enter' } & PlayerEntry) | { type: 'move'; o
 /** A lineup between two changes of a batch, when the non-batting pitcher can have another position than P. */
 interface Draft {
     lineup: Lineup;
-    pitcherPosition: LineupSlot['position'];
+    /** The DH's slot before the batch; null with no DH. */
+    dhOrder: number | null;
+    pitcherPosition: Position;
     warnings: EditMessage[];
+}
+
+export interface ChangesPreview {
+    /** Holds the players; `slots` has the positions, that of the non-batting pitcher included. */
+    lineup: Lineup;
+    slots: LineupSlot[];
+    endsDh: boolean;
+    /** The slot whose player leaves the game because the DH ends. */
+    leavingOrder: number | null;
 }
 
 function getDraftSlots({ lineup, pitcherPosition }: Draft): LineupSlot[] {
@@ -31,7 +42,7 @@ function applyMove(draft: Draft, order: number, position: SpotPosition): Draft {
     return {
         ...draft,
         lineup: { ...lineup, slots: slots.slice(0, lineup.slots.length) },
-        pitcherPosition: lineup.dhMode ? slots[slots.length - 1].position : draft.pitcherPosition,
+        pitcherPosition: slots.find((slot) => slot.order === PITCHER_ORDER)?.position ?? (lineup.dhMode ? 'EH' : 'P'),
     };
 }
 
@@ -42,7 +53,7 @@ function isPitcherEnteringOrder(lineup: Lineup, { order, playerId }: PlayerEntry
 function applyEntry(draft: Draft, entry: PlayerEntry, context: EditContext): Draft {
     const lineup = enterPlayer(draft.lineup, entry, context.now);
     if (isPitcherEnteringOrder(draft.lineup, entry)) {
-        const position = draft.pitcherPosition === null || draft.pitcherPosition === 'EH' ? 'P' : draft.pitcherPosition;
+        const position = draft.pitcherPosition === 'EH' ? 'P' : draft.pitcherPosition;
         return applyMove({ ...draft, lineup: { ...lineup, pitcherPlayerId: null } }, entry.order, position);
     }
     return { ...draft, lineup, warnings: [...draft.warnings, ...getReentryWarnings(draft.lineup, context, entry)] };
@@ -50,20 +61,30 @@ function applyEntry(draft: Draft, entry: PlayerEntry, context: EditContext): Dra
 
 function refuseChange({ lineup }: Draft, change: LineupChange, context: EditContext): EditResult | null {
     const slot = findSlotByOrder(lineup, change.order);
-    if (!slot?.position || (change.type === 'move' && (slot.playerId === null || !getSpots(lineup).includes(change.position)))) {
+    if (!slot?.position) {
         return refuseEdit('positionNotInLineup');
     }
     if (change.type === 'move') {
-        return null;
+        // The non-batting pitcher gets to bat by entering a slot, not by taking the DH position.
+        const isValidPosition =
+            getSpots(lineup).includes(change.position) && (change.order !== PITCHER_ORDER || change.position !== 'DH');
+        return slot.playerId !== null && isValidPosition ? null : refuseEdit('positionNotInLineup');
     }
     const refusePlayer = isPitcherEnteringOrder(lineup, change) ? refuseUnavailablePlayer : refuseNonBenchPlayer;
     return refusePlayer(lineup, context, change.playerId);
 }
 
 /** The DH ends when the non-batting pitcher's position changes or the DH takes a fielding position (OBR 5.11). */
-function isDhLost(dhOrder: number, { lineup, pitcherPosition }: Draft): boolean {
+function isDhLost({ lineup, dhOrder, pitcherPosition }: Draft): boolean {
+    if (dhOrder === null) {
+        return false;
+    }
     const { playerId, position } = lineup.slots[dhOrder - 1];
     return pitcherPosition !== 'P' || (playerId !== null && position !== 'DH' && position !== 'EH');
+}
+
+function getPresentPitcherId({ pitcherPlayerId, absentPlayerIds }: Lineup): string | null {
+    return pitcherPlayerId !== null && absentPlayerIds.includes(pitcherPlayerId) ? null : pitcherPlayerId;
 }
 
 /**
@@ -73,17 +94,12 @@ function isDhLost(dhOrder: number, { lineup, pitcherPosition }: Draft): boolean 
 function endDh({ lineup, pitcherPosition }: Draft, now: string): Lineup {
     const withoutDh = { ...lineup, dhMode: false, pitcherPlayerId: null };
     const dhSlot = findSlotByPosition(lineup, 'DH');
-    const pitcherSlot = findSlotByOrder(lineup, PITCHER_ORDER);
     if (!dhSlot) {
         return withoutDh;
     }
-    const hasPitcher = pitcherSlot?.playerId && !isSlotSkipped(lineup, pitcherSlot);
-    const next = updateSlot(withoutDh, dhSlot.order, {
-        position: pitcherPosition ?? (hasPitcher || dhSlot.playerId ? 'EH' : null),
-    });
-    return hasPitcher && pitcherSlot.playerId
-        ? enterPlayer(next, { order: dhSlot.order, playerId: pitcherSlot.playerId }, now)
-        : next;
+    const playerId = getPresentPitcherId(lineup);
+    const next = updateSlot(withoutDh, dhSlot.order, { position: pitcherPosition });
+    return playerId === null ? next : enterPlayer(next, { order: dhSlot.order, playerId }, now);
 }
 
 /** A substitute can change position later in the batch, and the log holds the position that the batch ends with. */
@@ -96,23 +112,53 @@ function logFinalPositions(previous: Lineup, next: Lineup): Lineup {
     return { ...next, substitutions };
 }
 
+/** Stops at the first change that is refused. */
+function createDraft(
+    lineup: Lineup,
+    changes: readonly LineupChange[],
+    context: EditContext
+): { draft: Draft; refusal: EditResult | null } {
+    const dhSlot = lineup.dhMode && changes.length > 0 ? reserveSlot(lineup, 'DH') : null;
+    let draft: Draft = { lineup: dhSlot?.lineup ?? lineup, dhOrder: dhSlot?.order ?? null, pitcherPosition: 'P', warnings: [] };
+    for (const change of changes) {
+        const refusal = refuseChange(draft, change, context);
+        if (refusal) {
+            return { draft, refusal };
+        }
+        draft = change.type === 'move' ? applyMove(draft, change.order, change.position) : applyEntry(draft, change, context);
+    }
+    return { draft, refusal: null };
+}
+
+/** Returns the state that a further change would apply to, which is the state before the end of the DH is resolved. */
+export function previewChanges(lineup: Lineup, changes: readonly LineupChange[], context: EditContext): ChangesPreview {
+    const { draft } = createDraft(lineup, changes, context);
+    const slots = getDraftSlots(draft);
+    const endsDh = isDhLost(draft);
+    const leavingSlot = endsDh && getPresentPitcherId(draft.lineup) ? slots.find(({ position }) => position === 'DH') : undefined;
+    const isTwoWayPlayer = slots.some((slot) => slot !== leavingSlot && slot.playerId === leavingSlot?.playerId);
+    return { lineup: draft.lineup, slots, endsDh, leavingOrder: leavingSlot && !isTwoWayPlayer ? leavingSlot.order : null };
+}
+
 /** Applies `changes` in sequence to a standard-format lineup, as one edit. When they end the DH, a warning holds the new order. */
 export function makeChanges(changes: readonly LineupChange[]): LineupEdit {
     return (lineup, context) => {
         if (lineup.battingFormat === 'everyone') {
             return refuseEdit('everyoneKeepsBatting');
         }
-        const dhReservation = lineup.dhMode && changes.length > 0 ? reserveSlot(lineup, 'DH') : null;
-        let draft: Draft = { lineup: dhReservation?.lineup ?? lineup, pitcherPosition: 'P', warnings: [] };
-        for (const change of changes) {
-            const refusal = refuseChange(draft, change, context);
-            if (refusal) {
-                return refusal;
-            }
-            draft = change.type === 'move' ? applyMove(draft, change.order, change.position) : applyEntry(draft, change, context);
+        const { draft, refusal } = createDraft(lineup, changes, context);
+        if (refusal) {
+            return refusal;
         }
-        const endsDh = dhReservation !== null && isDhLost(dhReservation.order, draft);
+        const endsDh = isDhLost(draft);
         const next = logFinalPositions(lineup, endsDh ? endDh(draft, context.now) : draft.lineup);
+        if (
+            next.substitutions.length === lineup.substitutions.length &&
+            !endsDh &&
+            !getChangedSlots(lineup, next).some((slot) => slot.playerId)
+        ) {
+            return UNCHANGED;
+        }
         const dhWarnings = endsDh ? [createEditMessage('dhEnds', { battingOrder: formatBattingOrder(next, context.roster) })] : [];
         return finishEdit(lineup, next, context, describeChanges(lineup, next, context.roster), [...draft.warnings, ...dhWarnings]);
     };
