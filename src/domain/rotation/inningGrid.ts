@@ -109,3 +109,12 @@ export function buildInningGrid(lineup: Lineup): InningGrid {
 export function getOpenPositions(grid: InningGrid, inning: number): FieldingPosition[] {
     return grid.positions.filter((position) => grid.rows.every(({ cells }) => cells[inning - 1] !== position));
 }
+
+/** Returns `lineup` with the defense of `inning` on the field, for display only. */
+export function getInningLineup(lineup: Lineup, inning: number): Lineup {
+    const slots = lineup.slots.map((slot) => {
+        const cell = slot.playerId === null ? 'absent' : getCell(lineup, slot, slot.playerId, inning);
+        return { ...slot, position: isFieldingCell(cell) ? cell : null };
+    });
+    return { ...lineup, slots, absentPlayerIds: [] };
+}

@@ -10,7 +10,7 @@ import {
     type LineupEdit,
 } from '../lineup';
 import { getFieldingPositions, type FieldingPosition } from '../positions';
-import { MAX_PLANNED_INNING_COUNT, type InningPlan, type Lineup } from '../records';
+import { MAX_PLANNED_INNING_COUNT, type InningPlan, type Lineup, type Player } from '../records';
 import {
     buildInningGrid,
     getAvailability,
@@ -20,6 +20,7 @@ import {
     type InningGrid,
     type InningGridRow,
 } from './inningGrid';
+import { getBlockedPositions } from './rules';
 import { storeCells } from './storeCells';
 
 export interface CellAddress {
@@ -27,8 +28,17 @@ export interface CellAddress {
     inning: number;
 }
 
+export interface CellChange extends CellAddress {
+    cell: FieldingPosition | 'sitting';
+}
+
 function updatePlan(lineup: Lineup, changes: Partial<InningPlan>): Lineup {
     return { ...lineup, inningPlan: { ...getInningPlan(lineup), ...changes } };
+}
+
+function updateLock(lineup: Lineup, { playerId, inning }: CellAddress, isLocked: boolean): Lineup {
+    const otherLocks = getInningPlan(lineup).locks.filter((lock) => lock.playerId !== playerId || lock.inning !== inning);
+    return updatePlan(lineup, { locks: isLocked ? [...otherLocks, { inning, playerId }] : otherLocks });
 }
 
 function canPlan(lineup: Lineup): boolean {
@@ -45,33 +55,66 @@ export function saveFilledInnings(plannedLineup: Lineup): LineupEdit {
         canPlan(lineup) ? finishEdit(lineup, plannedLineup, context, describeChange('inningsFilled')) : UNCHANGED;
 }
 
-/** Whoever has `cell` in that inning takes the player's previous cell. A player who is told to sit leaves the position open. */
-export function setPlanCell({ playerId, inning, cell }: CellAddress & { cell: FieldingPosition | 'sitting' }): LineupEdit {
+/**
+ * Returns the player who takes the addressed player's cell when that player gets `cell`: the holder of the position or, for
+ * `sitting`, the available player who sits most.
+ */
+export function findSwapPartner(
+    grid: InningGrid,
+    roster: readonly Player[],
+    { playerId, inning, cell }: CellChange
+): InningGridRow | undefined {
+    const holders = grid.rows.filter((row) => row.playerId !== playerId && row.cells[inning - 1] === cell);
+    if (isFieldingCell(cell)) {
+        return holders[0];
+    }
+    const vacatedCell = findPresentRow(grid, { playerId, inning })?.cells[inning - 1];
+    if (!vacatedCell || !isFieldingCell(vacatedCell)) {
+        return undefined;
+    }
+    return holders
+        .filter(({ lockedInnings }) => !lockedInnings.includes(inning))
+        .filter((row) => !getBlockedPositions(roster.find(({ id }) => id === row.playerId)).includes(vacatedCell))
+        .sort((first, second) => second.benchCount - first.benchCount)[0];
+}
+
+/** Sets the cell by a swap with `findSwapPartner`, and locks it so that "Fill innings" keeps the coach's choice. */
+export function setPlanCell(change: CellChange): LineupEdit {
+    const { playerId, inning, cell } = change;
     return (lineup, context) => {
         const grid = buildInningGrid(lineup);
+        const row = findPresentRow(grid, change);
+        const column = inning - 1;
         if (inning <= grid.completedInningCount) {
             return refuseEdit('inningCompleted', { inning });
         }
-        const row = findPresentRow(grid, { playerId, inning });
-        const column = inning - 1;
-        if (!canPlan(lineup) || !row || row.cells[column] === cell) {
+        if (!canPlan(lineup) || !row) {
             return UNCHANGED;
+        }
+        if (row.cells[column] === cell) {
+            return setCellLock({ playerId, inning, isLocked: true })(lineup, context);
         }
         if (isFieldingCell(cell) && !getFieldingPositions(lineup.outfielderCount).includes(cell)) {
             return refuseEdit('positionNotInLineup');
         }
-        const holder = isFieldingCell(cell) ? grid.rows.find(({ cells }) => cells[column] === cell) : undefined;
-        if (holder?.lockedInnings.includes(inning)) {
-            return refuseEdit('planCellLockedRefusal', { player: getPlayerLabel(lineup, context.roster, holder.playerId), inning });
+        const partner = findSwapPartner(grid, context.roster, change);
+        if (partner?.lockedInnings.includes(inning)) {
+            return refuseEdit('planCellLockedRefusal', {
+                player: getPlayerLabel(lineup, context.roster, partner.playerId),
+                inning,
+            });
         }
         const cellRows = grid.rows.map(({ cells }) => [...cells]);
         cellRows[grid.rows.indexOf(row)][column] = cell;
-        if (holder) {
-            cellRows[grid.rows.indexOf(holder)][column] = row.cells[column];
+        if (partner) {
+            cellRows[grid.rows.indexOf(partner)][column] = row.cells[column];
         }
-        const player = getPlayerLabel(lineup, context.roster, playerId);
-        const description = describeChange('planPositionSet', { player, position: cell === 'sitting' ? 'EH' : cell, inning });
-        return finishEdit(lineup, storeCells(lineup, grid, cellRows), context, description);
+        const params = { player: getPlayerLabel(lineup, context.roster, playerId), inning };
+        const description =
+            cell === 'sitting'
+                ? describeChange('planCellLocked', params)
+                : describeChange('planPositionSet', { ...params, position: cell });
+        return finishEdit(lineup, updateLock(storeCells(lineup, grid, cellRows), change, true), context, description);
     };
 }
 
@@ -85,8 +128,7 @@ export function setCellLock({ playerId, inning, isLocked }: CellAddress & { isLo
         if (!canPlan(lineup) || !row || row.cells[inning - 1] === 'unplanned' || row.lockedInnings.includes(inning) === isLocked) {
             return UNCHANGED;
         }
-        const otherLocks = getInningPlan(lineup).locks.filter((lock) => lock.playerId !== playerId || lock.inning !== inning);
-        const next = updatePlan(lineup, { locks: isLocked ? [...otherLocks, { inning, playerId }] : otherLocks });
+        const next = updateLock(lineup, { playerId, inning }, isLocked);
         const params = { player: getPlayerLabel(lineup, context.roster, playerId), inning };
         return finishEdit(lineup, next, context, describeChange(isLocked ? 'planCellLocked' : 'planCellUnlocked', params));
     };

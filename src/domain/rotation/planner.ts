@@ -2,7 +2,7 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import { getBench } from '../lineup';
-import { appendBatter } from '../lineup/slots';
+import { addExtraHitters } from '../lineup/slots';
 import type { FieldingPosition } from '../positions';
 import type { Lineup, Player, RotationRules } from '../records';
 import type { SearchProblem } from './annealer';
@@ -32,7 +32,8 @@ const EXEMPT_KEY = -1;
 
 /** Before the game, every present player joins the order, so that an empty lineup is planned in one action too. */
 function addMissingBatters(lineup: Lineup, roster: readonly Player[]): Lineup {
-    return lineup.game ? lineup : getBench(lineup, roster).reduce((result, { id }) => appendBatter(result, id) ?? result, lineup);
+    const playerIds = lineup.game ? [] : getBench(lineup, roster).map(({ id }) => id);
+    return addExtraHitters(lineup, playerIds);
 }
 
 function isCellMovable(lineup: Lineup, grid: InningGrid, row: InningGridRow, inning: number): boolean {

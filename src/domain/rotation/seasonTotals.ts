@@ -51,3 +51,7 @@ export function getSeasonBenchCounts(lineups: readonly Lineup[], lineup: Lineup)
     const { totalsByPlayerId } = getSeasonTotals(lineups.filter(({ id, teamId }) => teamId === lineup.teamId && id !== lineup.id));
     return new Map([...totalsByPlayerId].map(([playerId, { bench }]) => [playerId, bench]));
 }
+
+export function countTotalInnings(totals: InningTotals): number {
+    return SEASON_CATEGORIES.reduce((sum, category) => sum + totals[category], 0);
+}

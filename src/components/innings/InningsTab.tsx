@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getBench, getFormat, setFormat } from '../../domain/lineup';
+import type { Lineup, RotationRules } from '../../domain/records';
+import { useLineupEdit } from '../../hooks/useLineupEdit';
+import { selectLineup, selectRoster, selectTeam, useAppSelector } from '../../state';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
+import { Button, EmptyState } from '../common';
+import { FairnessBanner } from './FairnessBanner';
+import { PlanActions } from './PlanActions';
+import { PlanGrid } from './PlanGrid';
+import { PlanSheets } from './PlanSheets';
+import { buildPlanView, type PlanSheet } from './planView';
+
+function FormatOffer({ lineup }: { lineup: Lineup }): ReactElement {
+    const { t } = useTranslation();
+    const applyEdit = useLineupEdit(lineup.id);
+    return (
+        <EmptyState icon="scale-balance" title={t('innings.otherFormat.title')} message={t('innings.otherFormat.message')}>
+            <Button
+                label={t('innings.otherFormat.action')}
+                onPress={() => applyEdit(setFormat({ ...getFormat(lineup), battingFormat: 'everyone' }))}
+            />
+        </EmptyState>
+    );
+}
+
+function Planner({ lineup, rules }: { lineup: Lineup; rules: RotationRules }): ReactElement {
+    const { t } = useTranslation();
+    const roster = useAppSelector((state) => selectRoster(state, lineup.teamId));
+    const applyEdit = useLineupEdit(lineup.id);
+    const [sheet, setSheet] = useState<PlanSheet | null>(null);
+    const view = useMemo(() => buildPlanView(lineup, roster, rules), [lineup, roster, rules]);
+
+    if (view.rows.length === 0 && getBench(lineup, roster).length === 0) {
+        return (
+            <EmptyState icon="account-group-outline" title={t('innings.empty.title')} message={t('innings.empty.noPlayersMessage')}>
+                <Button
+                    icon="plus"
+                    label={t('innings.empty.addPlayers')}
+                    onPress={() => router.push(`/player/new?teamId=${lineup.teamId}`)}
+                />
+            </EmptyState>
+        );
+    }
+    return (
+        <View style={styles.tab}>
+            {view.rows.length === 0 ? (
+                <EmptyState icon="table-large" title={t('innings.empty.title')} message={t('innings.empty.message')} />
+            ) : (
+                <View style={styles.content}>
+                    <FairnessBanner view={view} onShowProblems={() => setSheet({ type: 'problems' })} />
+                    <PlanGrid view={view} onOpenSheet={setSheet} />
+                </View>
+            )}
+            <PlanActions view={view} applyEdit={applyEdit} />
+            {sheet && <PlanSheets view={view} sheet={sheet} applyEdit={applyEdit} setSheet={setSheet} />}
+        </View>
+    );
+}
+
+/** The editor's Innings view: the fairness banner, the grid and the bottom buttons. */
+export function InningsTab({ lineupId }: { lineupId: string }): ReactElement | null {
+    const lineup = useAppSelector((state) => selectLineup(state, lineupId));
+    const rules = useAppSelector((state) => lineup && selectTeam(state, lineup.teamId)?.rotationRules);
+    if (!lineup || !rules) {
+        return null;
+    }
+    return lineup.battingFormat === 'everyone' ? <Planner lineup={lineup} rules={rules} /> : <FormatOffer lineup={lineup} />;
+}
+
+const styles = StyleSheet.create({
+    tab: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+    // The narrow margin lets six innings fit a 360-point phone.
+    content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+});

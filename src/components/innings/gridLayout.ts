@@ -1,0 +1,25 @@
+import { MIN_TOUCH_SIZE } from '../../styles/metrics';
+
+export const ROW_HEIGHT = MIN_TOUCH_SIZE;
+export const TOTAL_COLUMN_WIDTH = 30;
+
+/** Six innings fit a 360-point phone at these two minimums. */
+const MIN_CELL_WIDTH = 40;
+const MIN_NAME_WIDTH = 72;
+const MAX_NAME_WIDTH = 150;
+const UNSCROLLED_INNING_COUNT = 6;
+
+export interface GridLayout {
+    nameWidth: number;
+    cellWidth: number;
+}
+
+/** When the innings do not all fit, the last visible one is cut in half, which shows that the grid scrolls. */
+export function getGridLayout(gridWidth: number, inningCount: number): GridLayout {
+    const spareWidth = gridWidth - TOTAL_COLUMN_WIDTH - Math.min(inningCount, UNSCROLLED_INNING_COUNT) * MIN_TOUCH_SIZE;
+    const nameWidth = Math.min(Math.max(spareWidth, MIN_NAME_WIDTH), MAX_NAME_WIDTH);
+    const inningsWidth = gridWidth - TOTAL_COLUMN_WIDTH - nameWidth;
+    const maxColumnCount = inningsWidth / MIN_CELL_WIDTH;
+    const visibleColumnCount = inningCount <= maxColumnCount ? inningCount : Math.floor(maxColumnCount - 0.5) + 0.5;
+    return { nameWidth, cellWidth: inningsWidth / visibleColumnCount };
+}
