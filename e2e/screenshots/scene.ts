@@ -45,6 +45,8 @@ export function loadScenes(): Scene[] {
 export async function openScene(page: Page, scene: Scene, language: Language): Promise<void> {
     const sample = createSampleRecords(language);
     const context = { page, t: createI18n(language).t, language, records: scene.getRecords?.(sample) ?? sample };
+    // A development server would otherwise reload the page when a source file changes.
+    await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
     await seedStorage(page, context.records);
     await scene.prepare?.(context);
     await page.goto(scene.path);

@@ -10,7 +10,7 @@ export const BRAND_COLORS = {
     onNavyDisabled: '#5B6E8A',
     navyDivider: '#263854',
     /** The fill of an open spot on the field. */
-    shade: 'rgba(11, 31, 58, 0.55)',
+    shade: 'rgba(13, 66, 38, 0.85)',
     shadow: 'rgba(0, 0, 0, 0.3)',
 };
 

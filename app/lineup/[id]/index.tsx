@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../src/components/common';
+export { EditorScreen as default } from '../../../src/components/editor/EditorScreen';

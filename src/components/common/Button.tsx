@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 import { BRAND_COLORS } from '../../styles/colors';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 
 export interface ButtonProps {
     label: string;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { Touchable } from './Touchable';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
     /** The accessibility label of the group. */

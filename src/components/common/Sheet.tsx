@@ -7,10 +7,10 @@ import { Portal, Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { OverlayContext } from './OverlayHost';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
 
 const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_DISTANCE = 80;

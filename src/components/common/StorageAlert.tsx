@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Banner } from './Banner';
 import { retryWrites, selectStorageStatus, useAppDispatch, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { Banner } from './Banner';
 
 /** Stays visible for as long as a change is not saved. */
 export function StorageAlert(): ReactElement | null {

@@ -10,14 +10,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AppearanceProviders } from './AppearanceProviders';
+import { ConfirmProvider } from './ConfirmProvider';
+import { SnackbarProvider } from './SnackbarProvider';
 import { loadStoredData, selectLoadStatus, useAppDispatch, useAppSelector } from '../../state';
 import { FONT_ASSETS } from '../../styles/fonts';
 import { useAppTheme } from '../../styles/theme';
 import { Button, EmptyState, LoadingState, Screen } from '../common';
 import { OverlayHost } from '../common/OverlayHost';
-import { AppearanceProviders } from './AppearanceProviders';
-import { ConfirmProvider } from './ConfirmProvider';
-import { SnackbarProvider } from './SnackbarProvider';
 
 void preventAutoHideAsync();
 

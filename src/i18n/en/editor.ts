@@ -11,6 +11,8 @@ export const editor = {
     dhOffConfirm: 'Turn off',
     confirmChange: 'Make this change?',
     open: 'Open',
+    swapWith: 'Swap with {{name}}',
+    playerOptions: 'Player options',
     vacant: 'Not in play',
     notOnRoster: 'Not on the roster',
     guest: 'Guest',
@@ -22,7 +24,7 @@ export const editor = {
     emptySlot: 'Add a batter',
     emptyPitcher: 'Add a pitcher',
     banner: {
-        empty: 'Drag players onto the field',
+        empty: 'All spots are open. Drag players onto the field.',
         openPositions: 'Open: {{positions}}',
         emptyOrders: 'Batting {{orders}}',
         duplicates: 'Listed twice: {{players}}',
@@ -35,6 +37,7 @@ export const editor = {
     autoFill: 'Auto-fill',
     copyLastLineup: 'Use last lineup',
     addPlayers: 'Add players',
+    addPlayersSheet: { form: 'Type them in', import: 'Bulk import', importDescription: 'From a file, pasted text or a photo' },
     bench: {
         title: 'Bench · {{playerCount}}',
         add: 'Add',
@@ -45,11 +48,11 @@ export const editor = {
     },
     actions: {
         substitute: 'Substitute',
-        toBench: 'To bench',
+        toBench: 'Move to the bench',
         alsoDh: 'Also bats as DH',
         moveUp: 'Move up',
         moveDown: 'Move down',
-        changePosition: 'Position',
+        changePosition: 'Change position',
     },
     picker: {
         substituteTitle: 'Substitute for {{name}}',

@@ -13,6 +13,8 @@ export const editor: typeof english = {
     dhOffConfirm: '解除',
     confirmChange: 'この変更を行いますか？',
     open: '未定',
+    swapWith: '{{name}}と入れ替え',
+    playerOptions: '選手の操作',
     vacant: '守備なし',
     notOnRoster: '名簿にいません',
     guest: '助っ人',
@@ -24,7 +26,7 @@ export const editor: typeof english = {
     emptySlot: '打者を選ぶ',
     emptyPitcher: '投手を選ぶ',
     banner: {
-        empty: '選手を守備位置へドラッグ',
+        empty: 'すべて未定です。選手をドラッグして配置します。',
         openPositions: '未定: {{positions}}',
         emptyOrders: '打順 {{orders}}',
         duplicates: '重複: {{players}}',
@@ -37,6 +39,7 @@ export const editor: typeof english = {
     autoFill: '自動で配置',
     copyLastLineup: '前回のオーダー',
     addPlayers: '選手を追加',
+    addPlayersSheet: { form: '1人ずつ入力', import: '一括登録', importDescription: 'ファイル・貼り付け・写真から' },
     bench: {
         title: '控え {{playerCount}}人',
         add: '追加',

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { BenchPlayer } from '../../domain/lineup';
+import { COMPACT_FONT_SCALE } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { Icon, Touchable } from '../common';
+import { PlayerDisc } from '../field/PlayerDisc';
+
+const DISC_DIAMETER = 46;
+
+function Tile({ name, caption, children }: { name: string; caption: string; children: ReactNode }): ReactElement {
+    const { colors } = useAppTheme();
+    const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+    return (
+        <View style={styles.tile}>
+            {children}
+            <Text {...textProps} variant="labelMedium" adjustsFontSizeToFit minimumFontScale={0.8}>
+                {name}
+            </Text>
+            {/* A no-break space keeps the line's height, so the bench is as tall with or without captions. */}
+            <Text {...textProps} variant="labelSmall" style={{ color: colors.onSurfaceVariant }}>
+                {caption || '\u00a0'}
+            </Text>
+        </View>
+    );
+}
+
+interface BenchPlayerTileProps {
+    player: BenchPlayer;
+    shortName: string;
+    isSelected: boolean;
+}
+
+export function BenchPlayerTile({ player, shortName, isSelected }: BenchPlayerTileProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const roleCaption = player.isGuest ? t('editor.guest') : player.positions.join(' · ');
+    return (
+        <Tile name={shortName} caption={player.isOut ? t('editor.out') : roleCaption}>
+            <View style={player.isOut && !isSelected && styles.outDisc}>
+                <PlayerDisc
+                    jerseyNumber={player.jerseyNumber}
+                    diameter={DISC_DIAMETER}
+                    isSelected={isSelected}
+                    borderColor={colors.outline}
+                />
+            </View>
+        </Tile>
+    );
+}
+
+export function AddBenchPlayerButton({ onPress }: { onPress: () => void }): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    return (
+        <Touchable aria-label={t('editor.bench.addLabel')} onPress={onPress}>
+            <Tile name={t('editor.bench.add')} caption="">
+                <View style={[styles.addDisc, { borderColor: colors.outline }]}>
+                    <Icon name="plus" color={colors.primary} />
+                </View>
+            </Tile>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { width: 74, alignItems: 'center', paddingHorizontal: 2 },
+    outDisc: { opacity: 0.6 },
+    addDisc: {
+        width: DISC_DIAMETER,
+        height: DISC_DIAMETER,
+        borderRadius: DISC_DIAMETER / 2,
+        borderWidth: 2,
+        borderStyle: 'dashed',
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+});

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DhToggle } from './DhToggle';
+import type { EditorContext, EditorSheet } from './editorContext';
+import { EditorSheets } from './EditorSheets';
+import { LineupBoard } from './LineupBoard';
+import { useUndoRedo } from './useUndoRedo';
+import type { Lineup } from '../../domain/records';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useLineupEdit } from '../../hooks/useLineupEdit';
+import { useRouteLineup } from '../../hooks/useRouteLineup';
+import { formatLineupSummary } from '../../i18n/lineupSummary';
+import { selectRoster, selectTeam, useAppSelector } from '../../state';
+import { SPACING } from '../../styles/metrics';
+import { HeaderButton, NotFoundScreen, Screen, SegmentedControl } from '../common';
+import { InningsTab } from '../innings/InningsTab';
+
+type EditorView = 'field' | 'order' | 'innings';
+
+function HeaderActions({ editor: { lineup, setSheet } }: { editor: EditorContext }): ReactElement {
+    const { t } = useTranslation();
+    const { canUndo, undo } = useUndoRedo(lineup.id);
+    return (
+        <>
+            <HeaderButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
+            <HeaderButton
+                icon="history"
+                label={t('editor.history')}
+                onPress={() => router.navigate(`/lineup/${lineup.id}/history`)}
+            />
+            <HeaderButton
+                icon="export-variant"
+                label={t('editor.share')}
+                onPress={() => router.navigate(`/lineup/${lineup.id}/share`)}
+            />
+            <HeaderButton icon="dots-vertical" label={t('editor.more')} onPress={() => setSheet({ type: 'menu' })} />
+        </>
+    );
+}
+
+function Editor({ lineup }: { lineup: Lineup }): ReactElement {
+    const { t } = useTranslation();
+    const language = useLanguage();
+    const isTablet = useIsTablet();
+    const teamName = useAppSelector((state) => selectTeam(state, lineup.teamId)?.name ?? '');
+    const roster = useAppSelector((state) => selectRoster(state, lineup.teamId));
+    const applyEdit = useLineupEdit(lineup.id);
+    const [sheet, setSheet] = useState<EditorSheet | null>(null);
+    const [chosenView, setChosenView] = useState<EditorView>('field');
+    const editor: EditorContext = { lineup, roster, applyEdit, setSheet };
+
+    // A tablet shows the order beside the field.
+    const views: EditorView[] = isTablet ? ['field', 'innings'] : ['field', 'order', 'innings'];
+    const view = views.includes(chosenView) ? chosenView : 'field';
+    const options = views.map((value) => ({
+        value,
+        label: t(`editor.views.${isTablet && value === 'field' ? 'fieldAndOrder' : value}`),
+    }));
+
+    return (
+        <Screen
+            isFullWidth
+            title={lineup.title}
+            subtitle={formatLineupSummary(t, language, teamName, lineup)}
+            actions={<HeaderActions editor={editor} />}
+        >
+            <View style={styles.controls}>
+                <SegmentedControl
+                    label={t('editor.views.label')}
+                    options={options}
+                    value={view}
+                    onChange={setChosenView}
+                    style={styles.views}
+                />
+                <DhToggle editor={editor} />
+            </View>
+            {view === 'innings' ? (
+                <InningsTab lineupId={lineup.id} />
+            ) : (
+                <LineupBoard editor={editor} hasField={view === 'field'} hasOrder={view === 'order' || isTablet} />
+            )}
+            {sheet && <EditorSheets editor={editor} sheet={sheet} />}
+        </Screen>
+    );
+}
+
+export function EditorScreen(): ReactElement {
+    const lineup = useRouteLineup();
+    return lineup ? <Editor lineup={lineup} /> : <NotFoundScreen />;
+}
+
+const styles = StyleSheet.create({
+    controls: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+    views: { flex: 1 },
+});

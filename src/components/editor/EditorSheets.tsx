@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { AddPlayersSheet } from './AddPlayersSheet';
+import type { EditorContext, EditorSheet } from './editorContext';
+import { EditorMenu } from './EditorMenu';
+import { NewPlayerSheet } from './NewPlayerSheet';
+import { PlayerPickerSheet } from './PlayerPickerSheet';
+import { PositionSheet } from './PositionSheet';
+import { SlotActionsSheet } from './SlotActionsSheet';
+import { EditLineupDetailsSheet } from '../lineups/EditLineupDetailsSheet';
+
+export function EditorSheets({ editor, sheet }: { editor: EditorContext; sheet: EditorSheet }): ReactElement {
+    function closeSheet(): void {
+        editor.setSheet(null);
+    }
+
+    switch (sheet.type) {
+        case 'menu':
+            return <EditorMenu editor={editor} />;
+        case 'details':
+            return <EditLineupDetailsSheet lineupId={editor.lineup.id} onDismiss={closeSheet} />;
+        case 'addPlayers':
+            return <AddPlayersSheet teamId={editor.lineup.teamId} onDismiss={closeSheet} />;
+        case 'newPlayer':
+            return <NewPlayerSheet editor={editor} onAdd={closeSheet} onDismiss={closeSheet} />;
+        case 'slotActions':
+            return <SlotActionsSheet editor={editor} order={sheet.order} />;
+        case 'position':
+            return <PositionSheet editor={editor} order={sheet.order} />;
+        case 'picker':
+            return <PlayerPickerSheet editor={editor} target={sheet.target} />;
+    }
+}

@@ -1,0 +1,140 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+    autoFillLineup,
+    copyLastLineup,
+    countMissingBatters,
+    findSlotByPosition,
+    getBatterIds,
+    getLineupIssues,
+    getPlayerLabel,
+    isLineupEmpty,
+} from '../../domain/lineup';
+import { selectLastLineup, useAppSelector } from '../../state';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { Banner, Button, IconButton } from '../common';
+import type { DragSource } from './drag/useDragController';
+import type { EditorContext } from './editorContext';
+import type { Selection } from './useSelection';
+
+/** Returns the empty string for a complete lineup. */
+function describeIssues(t: TFunction, { lineup, roster }: EditorContext): string {
+    const { openPositions, emptyOrders, duplicatePlayerIds } = getLineupIssues(lineup);
+    const missingBatterCount = emptyOrders.length === 0 ? countMissingBatters(lineup, roster) : 0;
+    const separator = t('common.listSeparator');
+    const duplicates = duplicatePlayerIds.map((playerId) => getPlayerLabel(lineup, roster, playerId));
+    const parts = [
+        duplicates.length > 0 && t('editor.banner.duplicates', { players: duplicates.join(separator) }),
+        openPositions.length > 0 && t('editor.banner.openPositions', { positions: openPositions.join(separator) }),
+        emptyOrders.length > 0 && t('editor.banner.emptyOrders', { orders: emptyOrders.join(', ') }),
+        missingBatterCount > 0 && t('editor.banner.missingBatters', { count: missingBatterCount }),
+    ];
+    return parts.filter(Boolean).join(' · ');
+}
+
+function SelectionStatus({
+    editor,
+    source,
+    onClear,
+}: {
+    editor: EditorContext;
+    source: DragSource;
+    onClear: () => void;
+}): ReactElement {
+    const { t } = useTranslation();
+    const { lineup, roster, setSheet } = editor;
+    const slot = source.from && findSlotByPosition(lineup, source.from);
+    const action = slot
+        ? {
+              label: t('editor.actions.substitute'),
+              onPress: () => setSheet({ type: 'picker', target: { type: 'substitute', order: slot.order } }),
+          }
+        : { label: t('common.cancel'), onPress: onClear };
+    return (
+        <>
+            <Banner
+                hasFixedHeight
+                role="alert"
+                tone="neutral"
+                icon="gesture-tap"
+                message={t('editor.banner.selected', { player: getPlayerLabel(lineup, roster, source.playerId) })}
+                action={action}
+                style={styles.fill}
+            />
+            {slot && (
+                <IconButton
+                    icon="dots-horizontal"
+                    label={t('editor.playerOptions')}
+                    onPress={() => setSheet({ type: 'slotActions', order: slot.order })}
+                />
+            )}
+        </>
+    );
+}
+
+function EmptyLineupStatus({ editor: { lineup, roster, applyEdit, setSheet } }: { editor: EditorContext }): ReactElement {
+    const { t } = useTranslation();
+    const lastLineup = useAppSelector((state) => selectLastLineup(state, lineup.teamId, lineup.id));
+    const autoFill = { label: t('editor.autoFill'), onPress: () => applyEdit(autoFillLineup()) };
+
+    if (roster.length === 0) {
+        const addPlayers = { label: t('editor.addPlayers'), onPress: () => setSheet({ type: 'addPlayers' }) };
+        return (
+            <Banner hasFixedHeight tone="warning" message={t('editor.banner.noPlayers')} action={addPlayers} style={styles.fill} />
+        );
+    }
+    if (!lastLineup) {
+        return <Banner hasFixedHeight tone="warning" message={t('editor.banner.empty')} action={autoFill} style={styles.fill} />;
+    }
+    return (
+        <>
+            <Button
+                variant="accent"
+                icon="history"
+                label={t('editor.copyLastLineup')}
+                onPress={() => applyEdit(copyLastLineup(lastLineup))}
+                style={styles.button}
+            />
+            <Button variant="outlined" icon="auto-fix" {...autoFill} style={styles.button} />
+        </>
+    );
+}
+
+function LineupStatus({ editor }: { editor: EditorContext }): ReactElement {
+    const { t } = useTranslation();
+    const { lineup, applyEdit } = editor;
+    if (isLineupEmpty(lineup)) {
+        return <EmptyLineupStatus editor={editor} />;
+    }
+    const issues = describeIssues(t, editor);
+    if (issues) {
+        const autoFill = { label: t('editor.autoFill'), onPress: () => applyEdit(autoFillLineup()) };
+        return <Banner hasFixedHeight tone="warning" message={issues} action={autoFill} style={styles.fill} />;
+    }
+    return (
+        <Banner
+            hasFixedHeight
+            tone="success"
+            message={t('editor.banner.ready', { batterCount: getBatterIds(lineup).length })}
+            style={styles.fill}
+        />
+    );
+}
+
+/** The validation banner's row. Its height never changes, so nothing moves under a finger. */
+export function StatusRow({ editor, selection: { source, clear } }: { editor: EditorContext; selection: Selection }): ReactElement {
+    return (
+        <View style={styles.row}>
+            {source ? <SelectionStatus editor={editor} source={source} onClear={clear} /> : <LineupStatus editor={editor} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { height: MIN_TOUCH_SIZE, flexDirection: 'row', gap: SPACING.sm, marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+    fill: { flex: 1 },
+    button: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { DragSource, DragValues } from './useDragController';
+import { getRosterPosition, type SpotPosition } from '../../../domain/positions';
+import { BRAND_COLORS } from '../../../styles/colors';
+import type { Point } from '../../../styles/fieldDrawing';
+
+const RING_WIDTH = 3;
+const RING_MARGIN = 6;
+const GLOW_SCALE = 1.5;
+
+interface SpotHighlightProps {
+    position: SpotPosition;
+    center: Point;
+    diameter: number;
+    values: DragValues;
+    selection: DragSource | null;
+}
+
+/** A ring around a spot that the dragged or selected player plays. It grows into a glow while the spot is the drop target. */
+export function SpotHighlight({ position, center, diameter, values, selection }: SpotHighlightProps): ReactElement {
+    const rosterPosition = getRosterPosition(position);
+    const radius = diameter / 2 + RING_MARGIN;
+    const highlightStyle = useAnimatedStyle(() => {
+        const source = values.source.get() ?? selection;
+        const isTarget = values.target.get() === position;
+        return {
+            opacity: isTarget || source?.positions.includes(rosterPosition) ? 1 : 0,
+            backgroundColor: isTarget ? BRAND_COLORS.amberGlow : 'transparent',
+            transform: [{ scale: isTarget ? GLOW_SCALE : 1 }],
+        };
+    });
+    const frame = { left: center.x - radius, top: center.y - radius, width: 2 * radius, height: 2 * radius, borderRadius: radius };
+
+    return <Animated.View testID={`highlight-${position}`} style={[styles.ring, frame, highlightStyle]} />;
+}
+
+const styles = StyleSheet.create({
+    ring: { position: 'absolute', borderWidth: RING_WIDTH, borderColor: BRAND_COLORS.amber, pointerEvents: 'none' },
+});

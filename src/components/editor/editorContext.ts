@@ -1,0 +1,21 @@
+import type { PickerTarget } from './pickerTarget';
+import type { Lineup, Player } from '../../domain/records';
+import type { ApplyEdit } from '../../hooks/useLineupEdit';
+
+export type EditorSheet =
+    | { type: 'menu' }
+    | { type: 'details' }
+    | { type: 'addPlayers' }
+    | { type: 'newPlayer' }
+    | { type: 'slotActions'; order: number }
+    | { type: 'position'; order: number }
+    | { type: 'picker'; target: PickerTarget };
+
+/** What every part of the editor needs. It is a prop rather than a React context, which a sheet's portal would lose. */
+export interface EditorContext {
+    lineup: Lineup;
+    roster: readonly Player[];
+    applyEdit: ApplyEdit;
+    /** Replaces the open sheet; null closes it. */
+    setSheet: (sheet: EditorSheet | null) => void;
+}

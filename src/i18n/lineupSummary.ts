@@ -1,0 +1,10 @@
+import type { TFunction } from 'i18next';
+
+import { formatDate } from './dates';
+import type { Language, Lineup } from '../domain/records';
+
+/** Returns a line such as "Hawks vs Bears · Sat, Apr 10". */
+export function formatLineupSummary(t: TFunction, language: Language, team: string, { opponent, gameDate }: Lineup): string {
+    const matchup = opponent ? t('common.matchup', { team, opponent }) : team;
+    return gameDate ? `${matchup} · ${formatDate(gameDate, 'weekdayMonthDay', language)}` : matchup;
+}
