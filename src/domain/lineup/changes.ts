@@ -24,6 +24,7 @@ export interface ChangesPreview {
     /** Holds the players; `slots` has the positions, that of the non-batting pitcher included. */
     lineup: Lineup;
     slots: LineupSlot[];
+    hasChanges: boolean;
     endsDh: boolean;
     /** The slot whose player leaves the game because the DH ends. */
     leavingOrder: number | null;
@@ -112,6 +113,11 @@ function logFinalPositions(previous: Lineup, next: Lineup): Lineup {
     return { ...next, substitutions };
 }
 
+function hasChanges(lineup: Lineup, draft: Draft): boolean {
+    const hasChangedPlayer = getChangedSlots(lineup, draft.lineup).some(({ playerId }) => playerId !== null);
+    return hasChangedPlayer || isDhLost(draft);
+}
+
 /** Stops at the first change that is refused. */
 function createDraft(
     lineup: Lineup,
@@ -137,7 +143,8 @@ export function previewChanges(lineup: Lineup, changes: readonly LineupChange[],
     const endsDh = isDhLost(draft);
     const leavingSlot = endsDh && getPresentPitcherId(draft.lineup) ? slots.find(({ position }) => position === 'DH') : undefined;
     const isTwoWayPlayer = slots.some((slot) => slot !== leavingSlot && slot.playerId === leavingSlot?.playerId);
-    return { lineup: draft.lineup, slots, endsDh, leavingOrder: leavingSlot && !isTwoWayPlayer ? leavingSlot.order : null };
+    const leavingOrder = leavingSlot && !isTwoWayPlayer ? leavingSlot.order : null;
+    return { lineup: draft.lineup, slots, hasChanges: hasChanges(lineup, draft), endsDh, leavingOrder };
 }
 
 /** Applies `changes` in sequence to a standard-format lineup, as one edit. When they end the DH, a warning holds the new order. */
@@ -147,18 +154,11 @@ export function makeChanges(changes: readonly LineupChange[]): LineupEdit {
             return refuseEdit('everyoneKeepsBatting');
         }
         const { draft, refusal } = createDraft(lineup, changes, context);
-        if (refusal) {
-            return refusal;
+        if (refusal || !hasChanges(lineup, draft)) {
+            return refusal ?? UNCHANGED;
         }
         const endsDh = isDhLost(draft);
         const next = logFinalPositions(lineup, endsDh ? endDh(draft, context.now) : draft.lineup);
-        if (
-            next.substitutions.length === lineup.substitutions.length &&
-            !endsDh &&
-            !getChangedSlots(lineup, next).some((slot) => slot.playerId)
-        ) {
-            return UNCHANGED;
-        }
         const dhWarnings = endsDh ? [createEditMessage('dhEnds', { battingOrder: formatBattingOrder(next, context.roster) })] : [];
         return finishEdit(lineup, next, context, describeChanges(lineup, next, context.roster), [...draft.warnings, ...dhWarnings]);
     };

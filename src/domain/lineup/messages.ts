@@ -51,6 +51,7 @@ interface ChangeParams {
     gameEnded: { count: number };
     inningsFilled: NoParams;
     planPositionSet: PlayerParams & { position: string; inning: number };
+    planCellBenched: PlayerParams & { inning: number };
     planCellLocked: PlayerParams & { inning: number };
     planCellUnlocked: PlayerParams & { inning: number };
     inningCountSet: { count: number };

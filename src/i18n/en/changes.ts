@@ -43,6 +43,7 @@ export const changes = {
     gameEnded_other: 'Ended the game after {{count}} innings',
     inningsFilled: 'Filled the innings',
     planPositionSet: 'Put {{player}} at {{position}} in inning {{inning}}',
+    planCellBenched: 'Sat {{player}} in inning {{inning}}',
     planCellLocked: 'Locked {{player}} in inning {{inning}}',
     planCellUnlocked: 'Unlocked {{player}} in inning {{inning}}',
     inningCountSet_one: 'Set the plan to {{count}} inning',

@@ -43,6 +43,7 @@ export const changes: typeof enChanges = {
     gameEnded_other: '{{count}}回で試合終了',
     inningsFilled: '各回の守備を自動で作成',
     planPositionSet: '{{inning}}回の{{player}}を{{position}}へ',
+    planCellBenched: '{{inning}}回の{{player}}を控えへ',
     planCellLocked: '{{inning}}回の{{player}}を固定',
     planCellUnlocked: '{{inning}}回の{{player}}の固定を解除',
     inningCountSet_one: '{{count}}回までの予定に変更',
