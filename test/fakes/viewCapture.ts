@@ -1,5 +1,5 @@
 import type { ViewCapture } from '../../src/services/outputTypes';
 
 export function createFakeViewCapture(): jest.Mocked<ViewCapture> {
-    return {};
+    return { capturePng: jest.fn(async (_view, { fileName }) => `file:///cache/${fileName}`) };
 }

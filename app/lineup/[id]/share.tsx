@@ -1,0 +1,1 @@
+export { SharePrintScreen as default } from '../../../src/components/outputs/SharePrintScreen';

@@ -1,0 +1,131 @@
+import { useLocales } from 'expo-localization';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { buildOutputModel } from '../../documents/outputModel';
+import { createOutput, DOCUMENT_OUTPUT_IDS, getDocumentIds, type DocumentId, type OutputId } from '../../documents/outputs';
+import { getPaper } from '../../documents/paper';
+import type { Lineup, Team } from '../../domain/records';
+import { LABEL_STYLES, useLabelStyle } from '../../hooks/useLabelStyle';
+import { useLanguage } from '../../hooks/useLanguage';
+import { selectLineup, selectRoster, selectTeam, useAppSelector } from '../../state';
+import { COMPACT_FONT_SCALE, SPACING } from '../../styles/metrics';
+import { BottomBar, Button, NotFoundScreen, Screen, SegmentedControl, type IconName } from '../common';
+import { DocumentPicker } from './DocumentPicker';
+import { FilePreview } from './FilePreview';
+import { TextPreview } from './TextPreview';
+import { useIncompleteWarning } from './useIncompleteWarning';
+import { useOutputActions, type OutputAction } from './useOutputActions';
+
+const ACTION_ICONS: Record<OutputAction['id'], IconName> = {
+    shareImage: 'share-variant-outline',
+    sharePdf: 'share-variant-outline',
+    shareText: 'share-variant-outline',
+    print: 'printer-outline',
+    copy: 'content-copy',
+};
+
+function OptionRow({ label, children }: { label: string; children: ReactElement }): ReactElement {
+    return (
+        <View style={styles.optionRow}>
+            <Text aria-hidden variant="labelMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.optionLabel}>
+                {label}
+            </Text>
+            <View style={styles.optionControl}>{children}</View>
+        </View>
+    );
+}
+
+function SharePrintSheet({ lineup, team }: { lineup: Lineup; team: Team }): ReactElement {
+    const { t } = useTranslation();
+    const language = useLanguage();
+    const paper = getPaper(useLocales()[0].regionCode);
+    const roster = useAppSelector((state) => selectRoster(state, team.id));
+    const [labelStyle, setLabelStyle] = useState(useLabelStyle());
+    const [{ documentId, outputId }, setSelection] = useState<{ documentId: DocumentId; outputId: OutputId }>({
+        documentId: 'field',
+        outputId: 'fieldImage',
+    });
+    const output = useMemo(
+        () => createOutput(outputId, buildOutputModel({ lineup, team, roster, labelStyle, language, t }), paper),
+        [outputId, lineup, team, roster, labelStyle, language, t, paper]
+    );
+    const canvasRef = useRef<View>(null);
+    const confirmIncomplete = useIncompleteWarning(lineup, roster);
+    const showsLineup = outputId !== 'blankScoresheetPdf';
+    const { actions, pendingActionId } = useOutputActions(output, canvasRef, async () => !showsLineup || confirmIncomplete());
+    const isPending = pendingActionId !== null;
+    const variantIds = DOCUMENT_OUTPUT_IDS[documentId];
+
+    return (
+        <Screen title={t('outputs.title')} subtitle={lineup.title} leading="close">
+            {/* The preview must not change while it is being captured. */}
+            <View style={[styles.body, isPending && styles.inert]}>
+                <DocumentPicker
+                    documentIds={getDocumentIds(lineup, language)}
+                    value={documentId}
+                    onChange={(id) => setSelection({ documentId: id, outputId: DOCUMENT_OUTPUT_IDS[id][0] })}
+                />
+                {output.format === 'text' ? (
+                    <TextPreview text={output.text} />
+                ) : (
+                    <FilePreview output={output} documentName={t(`outputs.documents.${documentId}`)} canvasRef={canvasRef} />
+                )}
+                <View style={styles.options}>
+                    {variantIds.length !== 1 && (
+                        <OptionRow label={t('outputs.variantsLabel')}>
+                            <SegmentedControl<OutputId>
+                                label={t('outputs.variantsLabel')}
+                                options={variantIds.map((value) => ({ value, label: t(`outputs.variants.${value}`) }))}
+                                value={outputId}
+                                onChange={(id) => setSelection({ documentId, outputId: id })}
+                            />
+                        </OptionRow>
+                    )}
+                    <OptionRow label={t('outputs.labelStylesLabel')}>
+                        <SegmentedControl
+                            label={t('outputs.labelStylesLabel')}
+                            options={LABEL_STYLES[language].map((value) => ({ value, label: t(`settings.labelStyles.${value}`) }))}
+                            value={labelStyle}
+                            onChange={setLabelStyle}
+                        />
+                    </OptionRow>
+                </View>
+            </View>
+            <BottomBar>
+                {actions.map(({ id, run }, index) => (
+                    <Button
+                        key={id}
+                        variant={index === actions.length - 1 ? 'accent' : 'outlined'}
+                        icon={ACTION_ICONS[id]}
+                        label={t(`outputs.actions.${id}`)}
+                        disabled={isPending}
+                        isLoading={id === pendingActionId}
+                        onPress={run}
+                        style={styles.action}
+                    />
+                ))}
+            </BottomBar>
+        </Screen>
+    );
+}
+
+export function SharePrintScreen(): ReactElement {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const lineup = useAppSelector((state) => selectLineup(state, id));
+    const team = useAppSelector((state) => lineup && selectTeam(state, lineup.teamId));
+    return lineup && team ? <SharePrintSheet lineup={lineup} team={team} /> : <NotFoundScreen />;
+}
+
+const styles = StyleSheet.create({
+    body: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+    inert: { pointerEvents: 'none' },
+    options: { gap: SPACING.sm },
+    optionRow: { flexDirection: 'row', alignItems: 'center' },
+    optionLabel: { width: 72 },
+    optionControl: { flex: 1 },
+    action: { flex: 1 },
+});

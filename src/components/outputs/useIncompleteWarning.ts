@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLineupIssues, getPlayerLabel, hasIssues } from '../../domain/lineup';
+import type { Lineup, Player } from '../../domain/records';
+import { useConfirm } from '../../hooks/useConfirm';
+
+/** Returns a function that lists what `lineup` lacks and resolves to true when the output may go ahead. It asks only until accepted. */
+export function useIncompleteWarning(lineup: Lineup, roster: readonly Player[]): () => Promise<boolean> {
+    const { t } = useTranslation();
+    const confirm = useConfirm();
+    const isAcceptedRef = useRef(false);
+
+    return async () => {
+        const issues = getLineupIssues(lineup);
+        if (!hasIssues(issues) || isAcceptedRef.current) {
+            return true;
+        }
+        const lists = [
+            ['openPositions', issues.openPositions],
+            ['emptySlots', issues.emptyOrders],
+            ['duplicatePlayers', issues.duplicatePlayerIds.map((playerId) => getPlayerLabel(lineup, roster, playerId))],
+        ] as const;
+        const message = lists
+            .filter(([, items]) => items.length > 0)
+            .map(([key, items]) => t(`outputs.incomplete.${key}`, { list: items.join(t('common.listSeparator')) }))
+            .join('\n');
+        isAcceptedRef.current = await confirm({
+            title: t('outputs.incomplete.title'),
+            message,
+            confirmLabel: t('outputs.incomplete.confirm'),
+        });
+        return isAcceptedRef.current;
+    };
+}

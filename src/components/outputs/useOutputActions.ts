@@ -1,0 +1,117 @@
+import { useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { renderHtml } from '../../documents/html';
+import { IMAGE_SCALE, type FileOutput, type Output } from '../../documents/outputs';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useAdapters } from '../../services/adapters';
+
+export interface OutputAction {
+    id: 'shareImage' | 'sharePdf' | 'shareText' | 'print' | 'copy';
+    run: () => void;
+}
+
+interface OutputActions {
+    /** What can be done with the output; the main action is last. */
+    actions: OutputAction[];
+    pendingActionId: OutputAction['id'] | null;
+}
+
+const PDF_MIME_TYPE = 'application/pdf';
+
+/** `confirmStart` runs before each action and can cancel it. */
+export function useOutputActions(
+    output: Output,
+    canvasRef: RefObject<View | null>,
+    confirmStart: () => Promise<boolean>
+): OutputActions {
+    const { t } = useTranslation();
+    const language = useLanguage();
+    const confirm = useConfirm();
+    const showSnackbar = useSnackbar();
+    const { printer, viewCapture, fileSharing, copyText } = useAdapters();
+    const [pendingActionId, setPendingActionId] = useState<OutputActions['pendingActionId']>(null);
+    // A second tap can arrive before the render that disables the buttons.
+    const isRunningRef = useRef(false);
+
+    async function runExclusively(id: OutputAction['id'], perform: () => Promise<void>): Promise<void> {
+        if (isRunningRef.current) {
+            return;
+        }
+        isRunningRef.current = true;
+        try {
+            if (await confirmStart()) {
+                setPendingActionId(id);
+                await perform();
+            }
+        } catch {
+            showSnackbar(t('outputs.failed'));
+        } finally {
+            isRunningRef.current = false;
+            setPendingActionId(null);
+        }
+    }
+
+    async function shareImage({ fileName, drawing }: FileOutput): Promise<void> {
+        if (canvasRef.current === null) {
+            throw new Error(`canvasRef has no view to capture for ${fileName}`);
+        }
+        const request = { fileName, width: drawing.width * IMAGE_SCALE, height: drawing.height * IMAGE_SCALE };
+        await fileSharing.shareFile({ uri: await viewCapture.capturePng(canvasRef.current, request), mimeType: 'image/png' });
+    }
+
+    async function createPdf({ fileName, drawing }: FileOutput): Promise<string> {
+        const html = renderHtml(drawing, { title: fileName, language, fonts: await printer.loadFonts() });
+        return printer.createPdf({ html, fileName, width: drawing.width, height: drawing.height });
+    }
+
+    async function sharePdf(pdf: FileOutput): Promise<void> {
+        await fileSharing.shareFile({ uri: await createPdf(pdf), mimeType: PDF_MIME_TYPE });
+    }
+
+    async function printPdf(pdf: FileOutput): Promise<void> {
+        const uri = await createPdf(pdf);
+        try {
+            await printer.printPdf({ uri, isLandscape: pdf.drawing.width > pdf.drawing.height });
+        } catch {
+            const shouldShare = await confirm({
+                title: t('outputs.printUnavailable.title'),
+                message: t('outputs.printUnavailable.message'),
+                confirmLabel: t('outputs.actions.sharePdf'),
+            });
+            if (shouldShare) {
+                await fileSharing.shareFile({ uri, mimeType: PDF_MIME_TYPE });
+            }
+        }
+    }
+
+    async function copyLineup(text: string): Promise<void> {
+        await copyText(text);
+        showSnackbar(t('outputs.copied'));
+    }
+
+    function listActions(): [OutputAction['id'], () => Promise<void>][] {
+        switch (output.format) {
+            case 'png':
+                return [['shareImage', () => shareImage(output)]];
+            case 'pdf':
+                return [
+                    ['sharePdf', () => sharePdf(output)],
+                    ['print', () => printPdf(output)],
+                ];
+            case 'text':
+                return [
+                    ['shareText', () => fileSharing.shareText(output.text)],
+                    ['copy', () => copyLineup(output.text)],
+                ];
+        }
+    }
+
+    return {
+        actions: listActions().map(([id, perform]) => ({ id, run: () => void runExclusively(id, perform) })),
+        pendingActionId,
+    };
+}
