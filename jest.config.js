@@ -9,7 +9,6 @@ const TRANSFORMED_PACKAGES = [
     'react-redux',
     '@reduxjs',
     '@exodus/bytes',
-    'jschardet',
     'iconv-lite',
 ];
 

@@ -13,3 +13,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// Where `Buffer` exists, @exodus/bytes takes Expo's UTF-8-only TextDecoder for Node's and fails to load. A phone has no `Buffer`.
+jest.mock('@exodus/bytes/encoding.js', () => {
+    const { Buffer } = globalThis;
+    Object.assign(globalThis, { Buffer: undefined });
+    try {
+        return jest.requireActual('@exodus/bytes/encoding.js');
+    } finally {
+        Object.assign(globalThis, { Buffer });
+    }
+});

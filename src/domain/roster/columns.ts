@@ -7,6 +7,16 @@ import { hasLetter, isIndexSequence, isJapanese, isJerseyNumber, isKana, isMajor
 /** The columns of a roster with no header row. */
 const DEFAULT_ROLES: ColumnRole[] = ['name', 'jerseyNumber', 'positions', 'tags'];
 const REPEATABLE_ROLES: ColumnRole[] = ['positions', 'tags', 'nameReading'];
+/** Pairs of roles that fill the same field. */
+const EXCLUSIVE_ROLES: ColumnRole[][] = [
+    ['name', 'firstName'],
+    ['name', 'lastName'],
+    ['batsThrows', 'throwsBats'],
+    ...(['bats', 'throws'] as const).flatMap((hand): ColumnRole[][] => [
+        [hand, 'batsThrows'],
+        [hand, 'throwsBats'],
+    ]),
+];
 /** Text with digits is a name only if a word comes first: "Ken Ota 2", but not "U12" or "6年". */
 const NAME = /^(?:\D+$|\p{L}{2})/u;
 const NOT_A_NAME = /[@#]|^(?:tb[ad]|n\/a|no\.? ?\d+|未定|なし)$/i;
@@ -120,6 +130,15 @@ function getDefaultRoles(columns: Column[]): ColumnRole[] | null {
         ![numbers, tags].some((column) => isMajority(column, (value) => CONTACT_DETAIL.test(value) || isHandPair(value))) &&
         (!isPositionColumn(tags) || positions.some((value) => isPositionText(value)));
     return isDefaultOrder ? columns.map((_, index) => DEFAULT_ROLES[index - offset] ?? 'ignored') : null;
+}
+
+/** Gives `role` to the column at `columnIndex`, and ignores the columns that it replaces. */
+export function changeColumnRole(roles: ColumnRole[], columnIndex: number, role: ColumnRole): ColumnRole[] {
+    const isReplaced = (other: ColumnRole): boolean =>
+        other === role
+            ? !REPEATABLE_ROLES.includes(role)
+            : EXCLUSIVE_ROLES.some((pair) => pair.includes(role) && pair.includes(other));
+    return roles.map((other, index) => (index === columnIndex ? role : isReplaced(other) ? 'ignored' : other));
 }
 
 /** Returns the default columns if the values fit them, and otherwise the role that each column's values suggest. */

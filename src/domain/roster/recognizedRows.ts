@@ -3,6 +3,8 @@ export interface Point {
     y: number;
 }
 
+type Frame = Record<'left' | 'top' | 'width' | 'height', number>;
+
 export interface RecognizedLine {
     text: string;
     /** In image pixels, clockwise from the text's own top left corner. */
@@ -22,6 +24,15 @@ interface LineBox {
 const ROW_TOLERANCE = 0.6;
 /** A gap of more than this many line heights separates columns rather than words. */
 const COLUMN_GAP = 1.5;
+
+export function getFrameCorners({ left, top, width, height }: Frame): RecognizedLine['corners'] {
+    return [
+        { x: left, y: top },
+        { x: left + width, y: top },
+        { x: left + width, y: top + height },
+        { x: left, y: top + height },
+    ];
+}
 
 /** Returns the page's tilt in radians. Summing the top edges lets long lines, whose angle is the most precise, count the most. */
 function measureTilt(lines: RecognizedLine[]): number {

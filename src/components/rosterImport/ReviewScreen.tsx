@@ -1,0 +1,179 @@
+import { useMemo, useReducer, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createReview, getRowStatuses, resolveTags, updateReview } from '../../domain/roster/review';
+import { createSearchKey } from '../../domain/text';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useAdapters } from '../../services/adapters';
+import { createPlayers, selectRoster, selectTags, selectTeam, useAppDispatch, useAppSelector } from '../../state';
+import { SPACING } from '../../styles/metrics';
+import { ActionSheet, Banner, Button, HeaderButton, Screen, Sheet, TeamPicker } from '../common';
+import { ColumnsSheet } from './ColumnsSheet';
+import { PhotoPanel } from './PhotoPanel';
+import { ProblemNotice } from './ProblemNotice';
+import { TargetTeamCard } from './ReviewSummary';
+import { ReviewTable } from './ReviewTable';
+import { RowDetailsSheet } from './RowDetailsSheet';
+import { useReviewGuard } from './useReviewGuard';
+import { useRosterSources, type RosterSource } from './useRosterSources';
+
+type SheetName = 'team' | 'columns' | 'addPage';
+
+interface ReviewScreenProps {
+    source: RosterSource;
+    teamId: string | null;
+    onChangeTeam: (teamId: string) => void;
+    onClose: () => void;
+}
+
+export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewScreenProps): ReactElement {
+    const { t } = useTranslation();
+    const insets = useSafeAreaInsets();
+    const { generateId, haptics } = useAdapters();
+    const showSnackbar = useSnackbar();
+    const dispatchToStore = useAppDispatch();
+    const team = useAppSelector((state) => selectTeam(state, teamId ?? ''));
+    const roster = useAppSelector((state) => selectRoster(state, teamId ?? ''));
+    const tags = useAppSelector(selectTags);
+
+    const [review, dispatch] = useReducer(updateReview, source.table, createReview);
+    const [photos, setPhotos] = useState(source.photo ? [source.photo] : []);
+    const [isPhotoVisible, setIsPhotoVisible] = useState(true);
+    const [sheet, setSheet] = useState<SheetName | null>(null);
+    const [detailsRowId, setDetailsRowId] = useState<number | null>(null);
+    const [isSaved, setIsSaved] = useState(false);
+    // Taking a photo again costs more than choosing a file again, so a photo counts as an edit.
+    const leaveScreen = useReviewGuard(review.isEdited || photos.length > 0, onClose);
+    const pages = useRosterSources(({ table, photo }) => {
+        dispatch({ type: 'appendTable', table });
+        setPhotos((current) => (photo ? [...current, photo] : current));
+    }, review.rows.length);
+
+    const rosterNameKeys = useMemo(() => new Set(roster.map(({ name }) => createSearchKey(name))), [roster]);
+    const statuses = useMemo(() => getRowStatuses(review.rows, rosterNameKeys), [review.rows, rosterNameKeys]);
+    const selectedPlayers = statuses.filter(({ isSelected }) => isSelected).map(({ row }) => row.player);
+
+    function openSheet(name: SheetName): void {
+        Keyboard.dismiss();
+        setSheet(name);
+    }
+
+    function importPlayers(): void {
+        if (!team) {
+            openSheet('team');
+            return;
+        }
+        setIsSaved(true);
+        const { players, newTags } = resolveTags(selectedPlayers, tags, generateId);
+        dispatchToStore(
+            createPlayers(
+                players.map((player) => ({ ...player, teamId: team.id })),
+                newTags
+            )
+        );
+        haptics.playTick();
+        showSnackbar(t('rosterImport.review.imported', { count: players.length, team: team.name }));
+        leaveScreen();
+    }
+
+    const closeSheet = (): void => setSheet(null);
+    const sourceName =
+        photos.length > 0
+            ? t('rosterImport.review.photoCount', { count: photos.length })
+            : (source.fileName ?? t('rosterImport.review.pastedText'));
+
+    return (
+        <Screen
+            title={t('rosterImport.review.title')}
+            subtitle={`${sourceName} · ${t('rosterImport.review.rowCount', { count: review.rows.length })}`}
+            actions={
+                photos.length > 0 ? (
+                    <>
+                        <HeaderButton
+                            icon={isPhotoVisible ? 'image-off-outline' : 'image-outline'}
+                            label={t(`rosterImport.photo.${isPhotoVisible ? 'hide' : 'show'}`)}
+                            onPress={() => setIsPhotoVisible(!isPhotoVisible)}
+                        />
+                        <HeaderButton
+                            icon="camera-plus-outline"
+                            label={t('rosterImport.photo.addPage')}
+                            onPress={() => openSheet('addPage')}
+                        />
+                    </>
+                ) : (
+                    <HeaderButton icon="table-edit" label={t('rosterImport.columns.title')} onPress={() => openSheet('columns')} />
+                )
+            }
+        >
+            {photos.length > 0 && isPhotoVisible && <PhotoPanel key={photos.length} photos={photos} />}
+            <ReviewTable
+                statuses={statuses}
+                skippedLines={review.skippedLines}
+                teamName={team?.name}
+                dispatch={dispatch}
+                onOpenDetails={setDetailsRowId}
+            >
+                <TargetTeamCard teamName={team?.name} onPress={() => openSheet('team')} />
+            </ReviewTable>
+            {/* Unlike `BottomBar`, this bar stays under the keyboard, which leaves that height to the photo and the cells. */}
+            <View style={[styles.bottomBar, { paddingBottom: insets.bottom + SPACING.md }]}>
+                {pages.activity && (
+                    <Banner role="alert" tone="neutral" icon="text-recognition" message={t('rosterImport.recognizing')} />
+                )}
+                <Button
+                    label={t('rosterImport.review.import', { count: selectedPlayers.length })}
+                    disabled={selectedPlayers.length === 0 || isSaved}
+                    isLoading={pages.activity !== null}
+                    onPress={importPlayers}
+                />
+            </View>
+
+            {sheet === 'team' && (
+                <Sheet title={t('rosterImport.review.chooseTeam')} onDismiss={closeSheet}>
+                    <TeamPicker
+                        teamId={teamId}
+                        onChange={(chosenTeamId) => {
+                            onChangeTeam(chosenTeamId);
+                            closeSheet();
+                        }}
+                    />
+                </Sheet>
+            )}
+            {sheet === 'columns' && (
+                <ColumnsSheet
+                    table={review.table}
+                    onChange={(columnIndex, role) => dispatch({ type: 'changeColumn', columnIndex, role })}
+                    onDismiss={closeSheet}
+                />
+            )}
+            {sheet === 'addPage' && (
+                <ActionSheet
+                    title={t('rosterImport.photo.addPage')}
+                    actions={[
+                        { icon: 'camera-outline', label: t('rosterImport.sources.camera'), onPress: pages.takePhoto },
+                        { icon: 'image-outline', label: t('rosterImport.sources.library'), onPress: pages.choosePhoto },
+                    ]}
+                    onDismiss={closeSheet}
+                />
+            )}
+            {pages.problem && pages.problem !== 'cancelled' && (
+                <Sheet title={t('rosterImport.photo.addPage')} onDismiss={pages.clearProblem}>
+                    <ProblemNotice problem={pages.problem} />
+                </Sheet>
+            )}
+            {detailsRowId !== null && (
+                <RowDetailsSheet
+                    row={review.rows[detailsRowId]}
+                    onSave={(edits) => dispatch({ type: 'edit', id: detailsRowId, edits })}
+                    onDismiss={() => setDetailsRowId(null)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    bottomBar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});
