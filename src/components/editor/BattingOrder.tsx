@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Card, Icon } from '../common';
 import type { EditorContext } from './editorContext';
+import { canSubstitute } from './pickerTarget';
 import { SlotRow } from './SlotRow';
 import type { Selection } from './useSelection';
 
@@ -43,7 +44,13 @@ export function BattingOrder({ editor, selection }: { editor: EditorContext; sel
                     roster={roster}
                     slot={slot}
                     onPress={() => selection.pressSlot(slot)}
-                    onLongPress={() => setSheet({ type: 'picker', target: { type: playerId ? 'substitute' : 'slot', order } })}
+                    onLongPress={() =>
+                        setSheet(
+                            canSubstitute(lineup, slot)
+                                ? { type: 'picker', target: { type: playerId ? 'substitute' : 'slot', order } }
+                                : { type: 'position', order }
+                        )
+                    }
                 />
                 {order === PITCHER_ORDER ? (
                     <View style={styles.handle} />

@@ -31,19 +31,22 @@ function Tile({ name, caption, children }: { name: string; caption: string; chil
 interface BenchPlayerTileProps {
     player: BenchPlayer;
     shortName: string;
+    /** False for a player who sits with "Everyone bats", whose positions are the more useful caption. */
+    isExtraHitter: boolean;
     isSelected: boolean;
 }
 
-export function BenchPlayerTile({ player, shortName, isSelected }: BenchPlayerTileProps): ReactElement {
+export function BenchPlayerTile({ player, shortName, isExtraHitter, isSelected }: BenchPlayerTileProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const roleCaption = player.isGuest ? t('editor.guest') : player.positions.join(' · ');
+    const captions = [player.isOut && t('editor.out'), isExtraHitter && 'EH', player.isGuest && t('editor.guest')];
     return (
-        <Tile name={shortName} caption={player.isOut ? t('editor.out') : roleCaption}>
+        <Tile name={shortName} caption={captions.find((caption) => caption !== false) ?? player.positions.join(' · ')}>
             <View style={player.isOut && !isSelected && styles.outDisc}>
                 <PlayerDisc
                     jerseyNumber={player.jerseyNumber}
                     diameter={DISC_DIAMETER}
+                    order={player.order}
                     isSelected={isSelected}
                     borderColor={colors.outline}
                 />

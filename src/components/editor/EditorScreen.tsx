@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useKeepAwake } from '../gameDay/useKeepAwake';
 import { DhToggle } from './DhToggle';
 import type { EditorContext, EditorSheet } from './editorContext';
 import { EditorSheets } from './EditorSheets';
 import { LineupBoard } from './LineupBoard';
 import { useUndoRedo } from './useUndoRedo';
+import { isGameInProgress } from '../../domain/lineup';
 import type { Lineup } from '../../domain/records';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -52,6 +54,7 @@ function Editor({ lineup }: { lineup: Lineup }): ReactElement {
     const [sheet, setSheet] = useState<EditorSheet | null>(null);
     const [chosenView, setChosenView] = useState<EditorView>('field');
     const editor: EditorContext = { lineup, roster, applyEdit, setSheet };
+    useKeepAwake(isGameInProgress(lineup));
 
     // A tablet shows the order beside the field.
     const views: EditorView[] = isTablet ? ['field', 'innings'] : ['field', 'order', 'innings'];

@@ -7,6 +7,14 @@ import { NewPlayerSheet } from './NewPlayerSheet';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 import { PositionSheet } from './PositionSheet';
 import { SlotActionsSheet } from './SlotActionsSheet';
+import { AttendanceSheet } from '../gameDay/AttendanceSheet';
+import { ChangeMenu } from '../gameDay/ChangeMenu';
+import { ChangesSheet } from '../gameDay/ChangesSheet';
+import { DoubleSwitchSheet } from '../gameDay/DoubleSwitchSheet';
+import { FormatSheet } from '../gameDay/FormatSheet';
+import { PinchSheet } from '../gameDay/PinchSheet';
+import { PositionChangesSheet } from '../gameDay/PositionChangesSheet';
+import { SubstitutionLogSheet } from '../gameDay/SubstitutionLogSheet';
 import { EditLineupDetailsSheet } from '../lineups/EditLineupDetailsSheet';
 
 export function EditorSheets({ editor, sheet }: { editor: EditorContext; sheet: EditorSheet }): ReactElement {
@@ -27,6 +35,22 @@ export function EditorSheets({ editor, sheet }: { editor: EditorContext; sheet: 
             return <SlotActionsSheet editor={editor} order={sheet.order} />;
         case 'position':
             return <PositionSheet editor={editor} order={sheet.order} />;
+        case 'format':
+            return <FormatSheet editor={editor} />;
+        case 'attendance':
+            return <AttendanceSheet editor={editor} />;
+        case 'changeMenu':
+            return <ChangeMenu editor={editor} />;
+        case 'pinch':
+            return <PinchSheet editor={editor} kind={sheet.kind} />;
+        case 'doubleSwitch':
+            return <DoubleSwitchSheet editor={editor} />;
+        case 'changes':
+            return <ChangesSheet editor={editor} doubleSwitch={sheet.doubleSwitch} />;
+        case 'log':
+            return <SubstitutionLogSheet editor={editor} />;
+        case 'positionChanges':
+            return <PositionChangesSheet editor={editor} />;
         case 'picker':
             return <PlayerPickerSheet editor={editor} target={sheet.target} />;
     }

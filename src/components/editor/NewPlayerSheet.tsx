@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { addGuest } from '../../domain/lineup';
 import { MAX_NAME_LENGTH, playerSchema } from '../../domain/records';
+import { useAdapters } from '../../services/adapters';
 import { createPlayer, useAppDispatch } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { TextField } from '../common';
+import { TextField, ToggleRow } from '../common';
 import { FormSheet } from '../forms';
 import type { EditorContext } from './editorContext';
 
@@ -15,23 +17,38 @@ const newPlayerSchema = playerSchema.pick({ name: true, jerseyNumber: true });
 
 interface NewPlayerSheetProps {
     editor: EditorContext;
+    isGuestByDefault?: boolean;
     onAdd: (playerId: string) => void;
     onDismiss: () => void;
 }
 
-/** Adds a player to the lineup's team with only a name and a number, without leaving the editor. */
-export function NewPlayerSheet({ editor: { lineup }, onAdd, onDismiss }: NewPlayerSheetProps): ReactElement {
+/** Adds a player to the lineup's team, or a guest to the lineup, with only a name and a number, without leaving the editor. */
+export function NewPlayerSheet({
+    editor: { lineup, applyEdit },
+    isGuestByDefault = false,
+    onAdd,
+    onDismiss,
+}: NewPlayerSheetProps): ReactElement {
     const { t } = useTranslation();
+    const { generateId } = useAdapters();
     const dispatch = useAppDispatch();
+    const [isGuest, setIsGuest] = useState(isGuestByDefault);
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(newPlayerSchema),
         defaultValues: { name: '', jerseyNumber: '' },
     });
-    const submitPlayer = handleSubmit((values) => onAdd(dispatch(createPlayer({ ...values, teamId: lineup.teamId })).id));
+    const submitPlayer = handleSubmit(async (values) => {
+        const playerId = generateId();
+        if (!isGuest) {
+            onAdd(dispatch(createPlayer({ ...values, id: playerId, teamId: lineup.teamId })).id);
+        } else if (await applyEdit(addGuest({ ...values, playerId }))) {
+            onAdd(playerId);
+        }
+    });
 
     return (
         <FormSheet
-            title={t('editor.newPlayer.title')}
+            title={t(isGuest ? 'gameDay.attendance.addGuest' : 'editor.newPlayer.title')}
             submitLabel={t('editor.newPlayer.add')}
             isDirty={formState.isDirty}
             onSubmit={submitPlayer}
@@ -55,6 +72,12 @@ export function NewPlayerSheet({ editor: { lineup }, onAdd, onDismiss }: NewPlay
                     style={styles.number}
                 />
             </View>
+            <ToggleRow
+                title={t('gameDay.attendance.guestOnly')}
+                description={t('gameDay.attendance.guestOnlyHint')}
+                isOn={isGuest}
+                onChange={setIsGuest}
+            />
         </FormSheet>
     );
 }

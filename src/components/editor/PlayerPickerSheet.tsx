@@ -4,20 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import {
     findSlotByOrder,
+    findSlotByPlayer,
+    getAllPlayers,
     getBench,
+    getExtraHitters,
     getSlotsWithPitcher,
     isSlotSkipped,
-    playsPosition,
+    isSpotPosition,
     resolvePlayer,
-    type BenchPlayer,
+    setPositionVacant,
+    withPlayerPresent,
+    type SubstitutionKind,
 } from '../../domain/lineup';
+import { FIELDING_POSITIONS, type FieldingPosition } from '../../domain/positions';
 import { PITCHER_ORDER } from '../../domain/records';
-import { ListRow, SectionHeader, Sheet } from '../common';
+import { ListRow, SectionHeader, SegmentedControl, Sheet } from '../common';
+import { PitcherBatsOption } from '../gameDay/PitcherBatsOption';
+import { SlotOptions } from '../gameDay/SlotOptions';
+import { BenchOptions } from './BenchOptions';
 import type { EditorContext } from './editorContext';
 import { NewPlayerSheet } from './NewPlayerSheet';
 import { createPickerEdit, getTargetPosition, type PickerTarget } from './pickerTarget';
 import { PlayerOption } from './PlayerOption';
 import { describeSlot } from './SlotRow';
+
+const SUBSTITUTION_KINDS: SubstitutionKind[] = ['substitute', 'pinchHitter', 'pinchRunner'];
 
 function getTitles(t: TFunction, { lineup, roster }: EditorContext, target: PickerTarget): { title: string; subtitle?: string } {
     if (target.type === 'spot') {
@@ -31,39 +42,34 @@ function getTitles(t: TFunction, { lineup, roster }: EditorContext, target: Pick
     return { title: target.order === PITCHER_ORDER ? t('positions.P') : t('editor.picker.slotTitle', { order: target.order }) };
 }
 
-/** Lists the players of the target's position first, and hides nobody. */
 export function PlayerPickerSheet({ editor, target }: { editor: EditorContext; target: PickerTarget }): ReactElement {
     const { t } = useTranslation();
     const { lineup, roster, applyEdit, setSheet } = editor;
     const [isAddingPlayer, setIsAddingPlayer] = useState(false);
     const position = getTargetPosition(lineup, target);
-    const bench = getBench(lineup, roster);
-    const suitedPlayers = bench.filter((player) => !player.isOut && playsPosition(player, position));
-    const otherPlayers = bench.filter((player) => !suitedPlayers.includes(player));
+    const fieldingPosition = FIELDING_POSITIONS.find((candidate) => candidate === position);
     const icon = target.type === 'substitute' ? 'swap-horizontal' : 'plus';
-    const movableSlots =
-        target.type === 'spot' ? getSlotsWithPitcher(lineup).filter((slot) => slot.playerId && !isSlotSkipped(lineup, slot)) : [];
+    // With "Everyone bats", the batters who sit are the bench for a fielding position.
+    const isRotation = lineup.battingFormat === 'everyone' && target.type !== 'slot' && isSpotPosition(position);
+    const bench = [...(isRotation ? getExtraHitters(lineup, roster) : []), ...getBench(lineup, roster)];
+    const absentPlayers = getAllPlayers(lineup, roster).filter(
+        ({ id }) => lineup.absentPlayerIds.includes(id) && (isRotation || !findSlotByPlayer(lineup, id))
+    );
+    const movableSlots = getSlotsWithPitcher(lineup).filter(
+        (slot) => target.type === 'spot' && slot.playerId && !isSlotSkipped(lineup, slot) && !(isRotation && slot.position === 'EH')
+    );
+    const hasKinds =
+        target.type === 'substitute' && target.order !== PITCHER_ORDER && lineup.game && lineup.battingFormat === 'standard';
+    const isShortHanded = target.type === 'spot' && bench.every(({ isOut }) => isOut);
 
     function pickPlayer(playerId: string): void {
         setSheet(null);
-        void applyEdit(createPickerEdit(target, playerId));
+        void applyEdit(withPlayerPresent(playerId, createPickerEdit(target, playerId)));
     }
 
-    function renderPlayers(title: string, players: BenchPlayer[]): ReactElement {
-        return (
-            <>
-                {players.length > 0 && <SectionHeader title={title} />}
-                {players.map((player) => (
-                    <PlayerOption
-                        key={player.id}
-                        player={player}
-                        isOut={player.isOut}
-                        icon={icon}
-                        onPress={() => pickPlayer(player.id)}
-                    />
-                ))}
-            </>
-        );
+    function markVacant(vacantPosition: FieldingPosition): void {
+        setSheet(null);
+        void applyEdit(setPositionVacant({ position: vacantPosition, isVacant: true }));
     }
 
     if (isAddingPlayer) {
@@ -71,22 +77,38 @@ export function PlayerPickerSheet({ editor, target }: { editor: EditorContext; t
     }
     return (
         <Sheet {...getTitles(t, editor, target)} onDismiss={() => setSheet(null)}>
-            {position && renderPlayers(t('editor.picker.playsPosition', { position: t(`positions.${position}`) }), suitedPlayers)}
-            {renderPlayers(t(suitedPlayers.length > 0 ? 'editor.picker.restOfBench' : 'editor.picker.bench'), otherPlayers)}
+            {hasKinds && (
+                <SegmentedControl
+                    label={t('gameDay.changes.kind')}
+                    options={SUBSTITUTION_KINDS.map((value) => ({ value, label: t(`gameDay.changes.${value}`) }))}
+                    value={target.kind ?? 'substitute'}
+                    onChange={(kind) => setSheet({ type: 'picker', target: { ...target, kind } })}
+                />
+            )}
+            <BenchOptions players={bench} position={position} icon={icon} onPick={pickPlayer} />
             <ListRow icon="account-plus-outline" title={t('editor.picker.newPlayer')} onPress={() => setIsAddingPlayer(true)} />
+            {fieldingPosition && isShortHanded && !lineup.vacantPositions.includes(fieldingPosition) && (
+                <ListRow
+                    icon="account-off-outline"
+                    title={t('gameDay.format.playWithout', { position })}
+                    onPress={() => markVacant(fieldingPosition)}
+                />
+            )}
+            {hasKinds && position === 'DH' && (
+                <PitcherBatsOption lineup={lineup} roster={roster} order={target.order} onPick={pickPlayer} />
+            )}
             {movableSlots.length > 0 && <SectionHeader title={t('editor.picker.inLineup')} />}
-            {movableSlots.map((slot) => {
-                const player = resolvePlayer(lineup, roster, slot.playerId ?? '');
-                return (
-                    <PlayerOption
-                        key={slot.order}
-                        player={player}
-                        description={describeSlot(t, slot)}
-                        icon="arrow-right"
-                        onPress={() => pickPlayer(player.id)}
-                    />
-                );
-            })}
+            <SlotOptions editor={editor} slots={movableSlots} onPick={pickPlayer} />
+            {absentPlayers.length > 0 && <SectionHeader title={t('gameDay.attendance.absent')} />}
+            {absentPlayers.map((player) => (
+                <PlayerOption
+                    key={player.id}
+                    player={player}
+                    description={t('gameDay.attendance.markPresent')}
+                    icon={icon}
+                    onPress={() => pickPlayer(player.id)}
+                />
+            ))}
         </Sheet>
     );
 }

@@ -8,7 +8,6 @@ import {
     copyLastLineup,
     countMissingBatters,
     findSlotByPosition,
-    getBatterIds,
     getLineupIssues,
     getPlayerLabel,
     isLineupEmpty,
@@ -16,6 +15,8 @@ import {
 import { selectLastLineup, useAppSelector } from '../../state';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { Banner, Button, IconButton } from '../common';
+import { GameBar } from '../gameDay/GameBar';
+import { useGameControls } from '../gameDay/useGameControls';
 import type { DragSource } from './drag/useDragController';
 import type { EditorContext } from './editorContext';
 import type { Selection } from './useSelection';
@@ -105,22 +106,21 @@ function EmptyLineupStatus({ editor: { lineup, roster, applyEdit, setSheet } }: 
 
 function LineupStatus({ editor }: { editor: EditorContext }): ReactElement {
     const { t } = useTranslation();
+    const { nextInning } = useGameControls(editor);
     const { lineup, applyEdit } = editor;
-    if (isLineupEmpty(lineup)) {
+    if (isLineupEmpty(lineup) && !lineup.game) {
         return <EmptyLineupStatus editor={editor} />;
     }
     const issues = describeIssues(t, editor);
-    if (issues) {
-        const autoFill = { label: t('editor.autoFill'), onPress: () => applyEdit(autoFillLineup()) };
-        return <Banner hasFixedHeight tone="warning" message={issues} action={autoFill} style={styles.fill} />;
+    if (!issues || lineup.game?.isFinished) {
+        return <GameBar editor={editor} />;
     }
+    const autoFill = { label: t('editor.autoFill'), onPress: () => applyEdit(autoFillLineup()) };
     return (
-        <Banner
-            hasFixedHeight
-            tone="success"
-            message={t('editor.banner.ready', { batterCount: getBatterIds(lineup).length })}
-            style={styles.fill}
-        />
+        <>
+            <Banner hasFixedHeight tone="warning" message={issues} action={autoFill} style={styles.fill} />
+            {lineup.game && <IconButton icon="skip-next-outline" {...nextInning} />}
+        </>
     );
 }
 

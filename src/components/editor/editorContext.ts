@@ -1,4 +1,5 @@
 import type { PickerTarget } from './pickerTarget';
+import type { LineupChange, SubstitutionKind } from '../../domain/lineup';
 import type { Lineup, Player } from '../../domain/records';
 import type { ApplyEdit } from '../../hooks/useLineupEdit';
 
@@ -9,6 +10,9 @@ export type EditorSheet =
     | { type: 'newPlayer' }
     | { type: 'slotActions'; order: number }
     | { type: 'position'; order: number }
+    | { type: 'format' | 'attendance' | 'changeMenu' | 'doubleSwitch' | 'log' | 'positionChanges' }
+    | { type: 'pinch'; kind: SubstitutionKind }
+    | { type: 'changes'; doubleSwitch?: LineupChange[] }
     | { type: 'picker'; target: PickerTarget };
 
 /** What every part of the editor needs. It is a prop rather than a React context, which a sheet's portal would lose. */

@@ -1,12 +1,25 @@
-import { fillSlot, findSlotByOrder, movePlayer, substitutePlayer, type LineupEdit } from '../../domain/lineup';
+import {
+    fillSlot,
+    findSlotByOrder,
+    movePlayer,
+    substitutePlayer,
+    type LineupEdit,
+    type SubstitutionKind,
+} from '../../domain/lineup';
 import type { Position, SpotPosition } from '../../domain/positions';
-import type { Lineup } from '../../domain/records';
+import type { Lineup, LineupSlot } from '../../domain/records';
 
 /** What the player picker fills: an open spot, an empty batting slot, or a slot whose player is substituted. */
-export type PickerTarget = { type: 'spot'; position: SpotPosition } | { type: 'slot' | 'substitute'; order: number };
+export type PickerTarget =
+    { type: 'spot'; position: SpotPosition } | { type: 'slot' | 'substitute'; order: number; kind?: SubstitutionKind };
 
 export function getTargetPosition(lineup: Lineup, target: PickerTarget): Position | null {
     return target.type === 'spot' ? target.position : (findSlotByOrder(lineup, target.order)?.position ?? null);
+}
+
+/** With "Everyone bats" a batter who sits cannot be substituted, since a substitute takes only the fielding position. */
+export function canSubstitute(lineup: Lineup, { position }: LineupSlot): boolean {
+    return lineup.battingFormat === 'standard' || position !== 'EH';
 }
 
 export function createPickerEdit(target: PickerTarget, playerId: string): LineupEdit {
@@ -16,6 +29,6 @@ export function createPickerEdit(target: PickerTarget, playerId: string): Lineup
         case 'slot':
             return fillSlot({ playerId, order: target.order });
         case 'substitute':
-            return substitutePlayer({ playerId, order: target.order });
+            return substitutePlayer({ playerId, order: target.order, kind: target.kind });
     }
 }

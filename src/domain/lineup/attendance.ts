@@ -48,6 +48,12 @@ export function setAttendance({ playerId, isPresent }: { playerId: string; isPre
     };
 }
 
+/** Marks `playerId` present and applies `edit`, which gives that player a spot or a slot, as one edit. */
+export function withPlayerPresent(playerId: string, edit: LineupEdit): LineupEdit {
+    return (lineup, context) =>
+        edit({ ...lineup, absentPlayerIds: lineup.absentPlayerIds.filter((id) => id !== playerId) }, context);
+}
+
 /** To save a guest to the roster, create a player record with the same `playerId`; the lineup needs no edit. */
 export function addGuest({ playerId, name, jerseyNumber }: { playerId: string; name: string; jerseyNumber: string }): LineupEdit {
     return (lineup, context) => {

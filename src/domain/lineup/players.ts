@@ -12,6 +12,8 @@ export interface LineupPlayer extends Omit<Player, 'teamId' | 'createdAt' | 'upd
 
 export interface BenchPlayer extends LineupPlayer {
     isOut: boolean;
+    /** The batting slot of an extra hitter. */
+    order?: number;
 }
 
 function convertRosterPlayer(player: Player): LineupPlayer {
@@ -50,10 +52,10 @@ export function getBench(lineup: Lineup, roster: readonly Player[]): BenchPlayer
 }
 
 /** Returns the present batters who do not field, in batting order. With "Everyone bats", they are the ones who sit. */
-export function getExtraHitters(lineup: Lineup, roster: readonly Player[]): (LineupPlayer & { order: number })[] {
+export function getExtraHitters(lineup: Lineup, roster: readonly Player[]): BenchPlayer[] {
     return lineup.slots.flatMap((slot) =>
         slot.playerId !== null && slot.position === 'EH' && !isSlotSkipped(lineup, slot)
-            ? { ...resolvePlayer(lineup, roster, slot.playerId), order: slot.order }
+            ? { ...resolvePlayer(lineup, roster, slot.playerId), order: slot.order, isOut: false }
             : []
     );
 }

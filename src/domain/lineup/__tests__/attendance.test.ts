@@ -10,6 +10,7 @@ import {
     setAttendance,
     startGame,
     startNextInning,
+    withPlayerPresent,
 } from '..';
 import { buildFullLineup, buildLineup, buildPlayer, buildRoster } from '../../../../test/builders';
 import { applyEdits, buildEditContext, runEdit } from '../../../../test/lineupEditing';
@@ -45,6 +46,14 @@ describe('setAttendance', () => {
         const lineup = applyEdits({ ...everyoneLineup, inningPlan }, [startGame(), startNextInning(), markAbsent('player-6')]);
 
         expect(lineup.inningPlan?.locks).toEqual([locks[0]]);
+    });
+
+    it('marks a player present and places that player in one edit', () => {
+        const edit = withPlayerPresent('player-6', movePlayer({ playerId: 'player-6', to: 'SS' }));
+
+        const lineup = applyEdits(buildFullLineup(), [markAbsent('player-6'), edit]);
+
+        expect([getPlayerIdAtSpot(lineup, 'SS'), lineup.absentPlayerIds]).toEqual(['player-6', []]);
     });
 
     it('returns a player who left to the same slot', () => {
