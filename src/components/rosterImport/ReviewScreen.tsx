@@ -7,7 +7,7 @@ import { createReview, getRowStatuses, resolveTags, updateReview } from '../../d
 import { createSearchKey } from '../../domain/text';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
-import { createPlayers, selectRoster, selectTags, selectTeam, useAppDispatch, useAppSelector } from '../../state';
+import { createPlayers, selectRoster, selectTags, selectTeam, useAppSelector, useAppStore } from '../../state';
 import { SPACING } from '../../styles/metrics';
 import { ActionSheet, Banner, Button, HeaderButton, Screen, Sheet, TeamPicker } from '../common';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -33,9 +33,8 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
     const insets = useSafeAreaInsets();
     const { generateId, haptics } = useAdapters();
     const showSnackbar = useSnackbar();
-    const dispatchToStore = useAppDispatch();
+    const store = useAppStore();
     const team = useAppSelector((state) => selectTeam(state, teamId ?? ''));
-    const roster = useAppSelector((state) => selectRoster(state, teamId ?? ''));
     const tags = useAppSelector(selectTags);
 
     const [review, dispatch] = useReducer(updateReview, source.table, createReview);
@@ -51,7 +50,11 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
         setPhotos((current) => (photo ? [...current, photo] : current));
     }, review.rows.length);
 
-    const rosterNameKeys = useMemo(() => new Set(roster.map(({ name }) => createSearchKey(name))), [roster]);
+    // Read once for each team: a subscription would flag the imported rows as duplicates while the screen closes.
+    const rosterNameKeys = useMemo(
+        () => new Set(selectRoster(store.getState(), teamId ?? '').map(({ name }) => createSearchKey(name))),
+        [store, teamId]
+    );
     const statuses = useMemo(() => getRowStatuses(review.rows, rosterNameKeys), [review.rows, rosterNameKeys]);
     const selectedPlayers = statuses.filter(({ isSelected }) => isSelected).map(({ row }) => row.player);
 
@@ -67,7 +70,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
         }
         setIsSaved(true);
         const { players, newTags } = resolveTags(selectedPlayers, tags, generateId);
-        dispatchToStore(
+        store.dispatch(
             createPlayers(
                 players.map((player) => ({ ...player, teamId: team.id })),
                 newTags

@@ -155,13 +155,13 @@ export function getRolesFromValues(rows: string[][]): ColumnRole[] {
     extendName(roles, columns);
     assignRole(roles, columns, 'jerseyNumber', (column) => numberColumns.includes(column) && column !== indexColumn);
     assignRole(roles, columns, 'batsThrows', (column) => isMajority(column, isHandPair));
-    assignRole(roles, columns, 'positions', isPositionColumn);
-    assignRole(
-        roles,
-        columns,
-        'positions',
-        (column) =>
-            column !== indexColumn && column.length > 0 && column.every((value) => !parsePositions(value).unknownWords.length)
-    );
+    // An unquoted "P, 1B" spreads over several columns.
+    columns.forEach((column, index) => {
+        if (roles[index] === 'ignored' && isMajority(column, isPositionText) && !column.every((value) => /^[右左]$/.test(value))) {
+            roles[index] = 'positions';
+        }
+    });
+    const hasOnlyPositions = (column: Column): boolean => column.every((value) => parsePositions(value).positions.length > 0);
+    assignRole(roles, columns, 'positions', (column) => column !== indexColumn && column.length > 0 && hasOnlyPositions(column));
     return roles;
 }

@@ -34,7 +34,7 @@ const SYNONYMS: [ColumnRole, string, number?][] = [
     ['positions', `(?:${ORDINAL})?(?:pos|posn|positions?|posicion)(?:played|[1-9])?|plays`],
     ['positions', `(?:${JAPANESE_ORDINAL})?(?:守備|守備位置|ぽじしょん|ぽじ)[1-9]?|位置|守`],
     ['tags', '(?:tags?|たぐ)[1-9]?|labels?|らべる'],
-    ['bats', 'b|bats?|hits|(?:bat|bats|batting)(?:hand|side|handedness)|打|打席|打ち|打ち方|利き打ち'],
+    ['bats', 'b|bats?|batting|hits|(?:bat|bats|batting)(?:hand|side|handedness)|打|打席|打ち|打ち方|利き打ち'],
     ['throws', 't|throws?|(?:throw|throws|throwing)(?:hand|arm|handedness)?|投|投げ|利き腕|利き手|利き投げ'],
     ['batsThrows', 'bt|bats?(?:and)?(?:throws?|thw)|打投'],
     ['throwsBats', 'tb|throws?(?:and)?bats?|投打|投げ打ち|利き投打'],

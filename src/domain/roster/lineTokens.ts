@@ -17,7 +17,7 @@ export interface TokenizedLine {
 }
 
 const CHAT_PREFIX = /^(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+,? \d\d?:\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
-const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\))|(?:st|nd|rd|th)[:.])|[-•・●○◯◦▪>*](?!\S*\*))/;
+const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\)))|[-•・●○◯◦▪>*](?!\S*\*))/;
 /** Position words that are also initials or names: Mike C, 田中 一, ライト. */
 const AMBIGUOUS_POSITION = /^(?:[pc一二三左中右内外]|ライト)$/i;
 const STAFF_WORD =

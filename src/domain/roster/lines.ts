@@ -163,7 +163,10 @@ export function startsWithSeveralFields([firstCell, ...otherCells]: string[]): b
 
 /** Reads lines that have no column separator: chat messages, lists of names and recognized text. */
 export function readLines(rawLines: string[]): RosterTable {
-    const lines = rawLines.map(tokenizeLine).flatMap(splitPlayerList);
+    // "1st" to "3rd" are bases, unless the list goes on to "4th".
+    const hasOrdinals = rawLines.some((line) => /^\s*4th\b/i.test(line));
+    const markedLines = hasOrdinals ? rawLines.map((line) => line.replace(/^\s*(\d+)(?:st|nd|rd|th)\b/i, '$1.')) : rawLines;
+    const lines = markedLines.map(tokenizeLine).flatMap(splitPlayerList);
     const playerLines = lines.filter(isPlayerLine);
     // Plain text above a longer marked list is a title, whatever its words.
     const startIndex = playerLines.findIndex((line) => line.marker !== null || hasPlayerDetail(line));

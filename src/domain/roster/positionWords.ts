@@ -24,7 +24,7 @@ const SYNONYMS: [RosterPosition[], string, string][] = [
 ];
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep'];
-const SEPARATORS = /[\s/\\,;、・&+|()\-–.:=]+|兼|\b(?:and|or)\b/;
+const SEPARATORS = /[\s/\\,;、・&+|()\-–.:=>→]+|兼|\b(?:and|or)\b/;
 
 function createWordMap(getWords: (entry: (typeof SYNONYMS)[number]) => string): Map<string, RosterPosition[]> {
     return new Map(SYNONYMS.flatMap((entry) => (getWords(entry).match(/\S+/g) ?? []).map((word) => [word, entry[0]] as const)));

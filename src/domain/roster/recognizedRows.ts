@@ -54,27 +54,30 @@ function straightenLine({ text, corners }: RecognizedLine, tilt: number): LineBo
     };
 }
 
-/** Returns the vertical distance from the row's last box to `box`, in line heights. */
-function measureDistance(row: LineBox[], box: LineBox): number {
-    const lastBox = row[row.length - 1];
-    return Math.abs(lastBox.centerY - box.centerY) / Math.max(lastBox.height, box.height);
+/** Returns the vertical distance between two boxes, in line heights. */
+function measureDistance(first: LineBox, second: LineBox): number {
+    return Math.abs(first.centerY - second.centerY) / Math.max(first.height, second.height);
 }
 
-function joinRow(row: LineBox[]): string {
-    const isNewColumn = (index: number): boolean => row[index].left - row[index - 1].right > row[index].height * COLUMN_GAP;
-    return row.map(({ text }, index) => (index === 0 ? text : `${isNewColumn(index) ? '\t' : ' '}${text}`)).join('');
+/** Splits the page at each vertical gap that no row can cross. A band usually holds one row. */
+function splitBands(boxes: LineBox[]): LineBox[][] {
+    const bands: LineBox[][] = [];
+    const sortedBoxes = [...boxes].sort((first, second) => first.centerY - second.centerY);
+    sortedBoxes.forEach((box, index) => {
+        if (index > 0 && measureDistance(sortedBoxes[index - 1], box) < ROW_TOLERANCE) {
+            bands[bands.length - 1].push(box);
+        } else {
+            bands.push([box]);
+        }
+    });
+    return bands;
 }
 
-/**
- * Returns the page's rows from top to bottom. The recognizer's own order is no guide, because it can list a table column by
- * column. Rows grow from left to right, each line joining its nearest neighbor, so that they follow a curved or skewed page.
- */
-export function buildRecognizedRows(lines: RecognizedLine[]): string[] {
-    const tilt = measureTilt(lines);
-    const boxes = lines.map((line) => straightenLine(line, tilt)).sort((first, second) => first.left - second.left);
+/** Rows grow from left to right, each box joining its nearest neighbor, so that they follow a curved or skewed page. */
+function groupRows(band: LineBox[]): LineBox[][] {
     const rows: LineBox[][] = [];
-    for (const box of boxes) {
-        const distances = rows.map((row) => measureDistance(row, box));
+    for (const box of [...band].sort((first, second) => first.left - second.left)) {
+        const distances = rows.map((row) => measureDistance(row[row.length - 1], box));
         const minDistance = Math.min(...distances);
         if (minDistance < ROW_TOLERANCE) {
             rows[distances.indexOf(minDistance)].push(box);
@@ -82,5 +85,18 @@ export function buildRecognizedRows(lines: RecognizedLine[]): string[] {
             rows.push([box]);
         }
     }
-    return rows.sort(([first], [second]) => first.centerY - second.centerY).map(joinRow);
+    return rows.sort(([first], [second]) => first.centerY - second.centerY);
+}
+
+function joinRow(row: LineBox[]): string {
+    const isNewColumn = (index: number): boolean => row[index].left - row[index - 1].right > row[index].height * COLUMN_GAP;
+    return row.map(({ text }, index) => (index === 0 ? text : `${isNewColumn(index) ? '\t' : ' '}${text}`)).join('');
+}
+
+/** Returns the page's rows from top to bottom. The recognizer's own order is no guide: it can list a table column by column. */
+export function buildRecognizedRows(lines: RecognizedLine[]): string[] {
+    const tilt = measureTilt(lines);
+    return splitBands(lines.map((line) => straightenLine(line, tilt)))
+        .flatMap(groupRows)
+        .map(joinRow);
 }

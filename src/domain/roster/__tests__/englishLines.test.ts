@@ -136,6 +136,16 @@ const CASES = [
         lines: ['Hawks, spring squad', '7 Ken Ota SS', 'Cy Pratt'],
         expected: ['Ken Ota|7|SS', 'Cy Pratt'],
     },
+    {
+        kind: 'ordinals as the batting order',
+        lines: ['1st Ana Diaz', '2nd Bo Lund', '3rd Cy Pratt', '4th Di Voss'],
+        expected: ['Ana Diaz', 'Bo Lund', 'Cy Pratt', 'Di Voss'],
+    },
+    {
+        kind: 'ordinals as bases',
+        lines: ['1st: Ana Diaz', '2nd: Bo Lund'],
+        expected: ['Ana Diaz||1B', 'Bo Lund||2B'],
+    },
 ];
 
 describe('English lists with no columns', () => {

@@ -232,6 +232,11 @@ const CASES = [
         lines: ['```csv', 'Ana Diaz,21,C', 'Bo Lund,8,P', '```'],
         expected: ['Ana Diaz|21|C', 'Bo Lund|8|P'],
     },
+    {
+        kind: 'no header and unquoted positions',
+        lines: ['Ana Diaz, P, 1B', 'Bo Lund, C, 3B'],
+        expected: ['Ana Diaz||P/1B', 'Bo Lund||C/3B'],
+    },
 ];
 
 describe('English tables', () => {

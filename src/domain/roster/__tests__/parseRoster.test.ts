@@ -1,5 +1,6 @@
 import { summarizeLines } from '../../../../test/rosterSummary';
 import { splitCells } from '../cells';
+import { changeColumnRole } from '../columns';
 import { parseRosterFile, parseRosterText } from '../parseRoster';
 import { readRows } from '../rows';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../types';
@@ -75,5 +76,19 @@ describe('tables', () => {
         const rows = 'table' in result && readRows({ ...result.table, roles: ['name', 'jerseyNumber', 'ignored'] });
 
         expect(rows).toMatchObject([{ name: 'Ken Ota', jerseyNumber: '7' }]);
+    });
+});
+
+describe('changeColumnRole', () => {
+    it('ignores the column that had the role', () => {
+        expect(changeColumnRole(['jerseyNumber', 'ignored'], 1, 'jerseyNumber')).toEqual(['ignored', 'jerseyNumber']);
+    });
+
+    it('replaces first and last names with a full name', () => {
+        expect(changeColumnRole(['firstName', 'lastName', 'ignored'], 2, 'name')).toEqual(['ignored', 'ignored', 'name']);
+    });
+
+    it('allows several position columns', () => {
+        expect(changeColumnRole(['positions', 'ignored'], 1, 'positions')).toEqual(['positions', 'positions']);
     });
 });
