@@ -1,7 +1,9 @@
+import type { LineupEdit } from '../src/domain/lineup';
 import type { RosterPosition } from '../src/domain/positions';
 import { TEAM_DEFAULTS, type Lineup, type RotationRules } from '../src/domain/records';
 import { buildInningGrid, type InningCell } from '../src/domain/rotation/inningGrid';
-import type { PlanRequest } from '../src/domain/rotation/planner';
+import { saveFilledInnings } from '../src/domain/rotation/planEdits';
+import { planInningsSync, type PlanRequest } from '../src/domain/rotation/planner';
 import { buildFullLineup, buildRoster } from './builders';
 
 interface PlanOptions {
@@ -33,4 +35,12 @@ export function getColumn(lineup: Lineup, inning: number): InningCell[] {
 /** Returns the cells of `playerId`, in inning order. */
 export function getCells(lineup: Lineup, playerId: string): InningCell[] {
     return buildInningGrid(lineup).rows.flatMap((row) => (row.playerId === playerId ? row.cells : []));
+}
+
+/** Returns an edit that plans the lineup as the "Fill innings" button does. */
+export function fillInnings(seed = 1): LineupEdit {
+    return (lineup, context) => {
+        const request = { lineup, roster: context.roster, rules: context.team.rotationRules, seasonBenchCounts: new Map(), seed };
+        return saveFilledInnings(planInningsSync(request))(lineup, context);
+    };
 }

@@ -1,9 +1,9 @@
 import type { SampleRecords } from '../../../dev/sampleData';
 import { endGame, setAttendance, startGame, startNextInning, type LineupEdit } from '../../../src/domain/lineup';
-import type { Lineup } from '../../../src/domain/records';
-import { saveFilledInnings, setAvailability, setInningCount, setPlanCell } from '../../../src/domain/rotation/planEdits';
-import { planInningsSync } from '../../../src/domain/rotation/planner';
+import { MAX_INNING, type Lineup } from '../../../src/domain/records';
+import { setAvailability, setInningCount, setPlanCell } from '../../../src/domain/rotation/planEdits';
 import { applyEdits, buildEditContext } from '../../../test/lineupEditing';
+import { fillInnings } from '../../../test/rotationPlans';
 import type { Scene, SceneContext } from '../scene';
 
 const PATH = '/lineup/everyone';
@@ -12,13 +12,8 @@ const EXTRA_NAMES = {
     ja: ['勅使河原 龍之介', '山田 太郎', '林 さくら', '太田 海', '清水 陽菜', '井上 樹', '佐々木 芽依'],
 };
 
-const fillInnings: LineupEdit = (lineup, context) => {
-    const request = { lineup, roster: context.roster, rules: context.team.rotationRules, seasonBenchCounts: new Map(), seed: 1 };
-    return saveFilledInnings(planInningsSync(request))(lineup, context);
-};
-
 const LOCK_PITCHER = [1, 2].map((inning) => setPlanCell({ playerId: 'hawks-5', inning, cell: 'P' }));
-const PLAN_EDITS = [...LOCK_PITCHER, fillInnings];
+const PLAN_EDITS = [...LOCK_PITCHER, fillInnings()];
 const THIRD_INNING_EDITS = [...PLAN_EDITS, startGame(), startNextInning(), startNextInning()];
 const FINISHED_EDITS = [...THIRD_INNING_EDITS, startNextInning(), startNextInning(), startNextInning(), endGame()];
 
@@ -42,7 +37,7 @@ function createLargeRecords(sample: SampleRecords): SampleRecords {
         jerseyNumber: String(40 + index),
         positions: [],
     }));
-    const edits = [setAttendance({ playerId: 'hawks-13', isPresent: true }), setInningCount(9), fillInnings];
+    const edits = [setAttendance({ playerId: 'hawks-13', isPresent: true }), setInningCount(9), fillInnings()];
     return editLineup(edits)({ ...sample, players: [...sample.players, ...extraPlayers] });
 }
 
@@ -71,25 +66,24 @@ function tapInInnings(getName: (context: SceneContext) => string): Scene['act'] 
     };
 }
 
-/** Makes each batch of the search look long, then stops the timers once the progress shows. */
+/** Speeds up the clock so that the search looks long, and stops the timers once its progress shows. */
+const HOLD_PROGRESS_SCRIPT = `{
+    let time = Date.now();
+    Date.now = () => (time += 1);
+    const scheduleTimer = setTimeout;
+    window.setTimeout = (...args) => (Number(document.querySelector('[aria-valuenow]')?.ariaValueNow) > 30 ? 0 : scheduleTimer(...args));
+}`;
+
 async function showProgress(context: SceneContext): Promise<void> {
     const { page, t } = context;
     await openInnings(context);
-    await page.evaluate(() => {
-        let time = Date.now();
-        Date.now = () => (time += 1);
-        const scheduleTimer = window.setTimeout;
-        Object.assign(window, {
-            setTimeout: (callback: () => void, delay?: number) =>
-                document.querySelector('[aria-valuenow]') ? 0 : scheduleTimer(callback, delay),
-        });
-    });
+    await page.evaluate(HOLD_PROGRESS_SCRIPT);
     await page.getByRole('button', { name: t('innings.fill') }).tap();
     await page.getByRole('progressbar', { name: t('innings.filling') }).waitFor();
 }
 
 const getPlannedRecords = editLineup(PLAN_EDITS);
-const getLateRecords = editLineup([setAvailability('hawks-12', { firstInning: 3, lastInning: 30 }), ...PLAN_EDITS]);
+const getLateRecords = editLineup([setAvailability('hawks-12', { firstInning: 3, lastInning: MAX_INNING }), ...PLAN_EDITS]);
 
 export const scenes: Scene[] = [
     { name: 'innings-other-format', path: '/lineup/full', act: openInnings },
@@ -137,7 +131,12 @@ export const scenes: Scene[] = [
         act: tapInInnings(({ records }) => `12. ${records.players[11].name}`),
     },
     { name: 'rules', path: '/team/hawks/rules' },
-    { name: 'rules-no-players', path: '/team/hawks/rules', getRecords: (sample) => ({ ...sample, players: [] }) },
+    {
+        name: 'rules-no-players',
+        path: '/team/hawks/rules',
+        getRecords: (sample) => ({ ...sample, players: [] }),
+        act: ({ page, t }) => page.getByText(t('innings.blocked.noPlayers')).scrollIntoViewIfNeeded(),
+    },
     {
         name: 'rules-blocked',
         path: '/team/hawks/rules',

@@ -10,8 +10,6 @@ import { COMPACT_FONT_SCALE, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { JerseyBadge, Numeral } from '../common';
 
-const COLUMN_WIDTH = 30;
-
 /** Names the colors of the bars and of the counts below them. */
 export function SeasonLegend(): ReactElement {
     const { t } = useTranslation();
@@ -39,7 +37,7 @@ interface SeasonRowProps {
 
 export function SeasonRow({ player, totals, maxInningCount }: SeasonRowProps): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
+    const { colors, typefaces } = useAppTheme();
     const inningColors = useInningColors();
     const inningCount = countTotalInnings(totals);
     const counts = SEASON_CATEGORIES.map((category) => `${t(`innings.season.categories.${category}`)} ${totals[category]}`);
@@ -79,9 +77,19 @@ export function SeasonRow({ player, totals, maxInningCount }: SeasonRowProps): R
                 </View>
                 <View style={styles.counts}>
                     {SEASON_CATEGORIES.map((category) => (
-                        <View key={category} style={[styles.entry, styles.count]}>
+                        <View key={category} style={styles.count}>
                             <View style={[styles.swatch, { backgroundColor: inningColors[category].bar }]} />
-                            <Numeral size={15} color={totals[category] === 0 ? colors.onSurfaceVariant : colors.onSurface}>
+                            <Text
+                                maxFontSizeMultiplier={1}
+                                style={[typefaces.caption, styles.shortName, { color: colors.onSurfaceVariant }]}
+                            >
+                                {t(`innings.season.shortCategories.${category}`)}
+                            </Text>
+                            <Numeral
+                                maxFontSizeMultiplier={1}
+                                size={15}
+                                color={totals[category] === 0 ? colors.onSurfaceVariant : colors.onSurface}
+                            >
                                 {totals[category]}
                             </Numeral>
                         </View>
@@ -109,6 +117,7 @@ const styles = StyleSheet.create({
     name: { flex: 1 },
     bar: { height: 14, flexDirection: 'row', borderRadius: 4, overflow: 'hidden' },
     segment: { borderRightWidth: 1 },
-    counts: { flexDirection: 'row', justifyContent: 'space-between' },
-    count: { minWidth: COLUMN_WIDTH },
+    counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+    count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+    shortName: { fontSize: 12 },
 });

@@ -37,8 +37,8 @@ export interface StepSettings {
     extensionProbability: number;
 }
 
-/** How often `pickRow` draws again to find a row with a penalty. */
-const MAX_REDRAW_COUNT = 8;
+/** The chance that a move starts from a row that has a penalty, when there is one. */
+const FOCUS_PROBABILITY = 0.6;
 
 /** Simulated annealing that remembers the best table it visits. A move swaps two rows' values and scores only those two rows. */
 export class Annealer<Value> {
@@ -48,6 +48,7 @@ export class Annealer<Value> {
     private readonly sharedKeys: number[];
     private readonly movableRowIndexes: number[][];
     private readonly movableColumnIndexes: number[];
+    private penalizedRowIndexes: number[];
     private sharedPenalty: number;
     private penalty: number;
     private cost: number;
@@ -59,6 +60,7 @@ export class Annealer<Value> {
     ) {
         this.rows = [...problem.initialRows];
         this.scores = this.rows.map((values, rowIndex) => problem.scoreRow(rowIndex, values, needsCost));
+        this.penalizedRowIndexes = this.findPenalizedRows();
         this.sharedKeys = this.scores.map(({ sharedKey }) => sharedKey);
         this.sharedPenalty = problem.getSharedPenalty(this.sharedKeys);
         this.penalty = this.scores.reduce((sum, { penalty }) => sum + penalty, this.sharedPenalty);
@@ -88,12 +90,12 @@ export class Annealer<Value> {
     }
 
     private pickRow(rowIndexes: readonly number[]): number {
-        let rowIndex = this.pickIndex(rowIndexes);
-        const redrawCount = this.penalty > this.sharedPenalty ? MAX_REDRAW_COUNT : 0;
-        for (let attempt = 0; attempt < redrawCount && this.scores[rowIndex].penalty === 0; attempt++) {
-            rowIndex = this.pickIndex(rowIndexes);
-        }
-        return rowIndex;
+        const isFocused = this.penalizedRowIndexes.length > 0 && uniformFloat32(this.random) < FOCUS_PROBABILITY;
+        return this.pickIndex(isFocused ? this.penalizedRowIndexes : rowIndexes);
+    }
+
+    private findPenalizedRows(): number[] {
+        return this.scores.map((_, rowIndex) => rowIndex).filter((rowIndex) => this.scores[rowIndex].penalty > 0);
     }
 
     private canSwap(first: number, second: number, column: number): boolean {
@@ -109,7 +111,7 @@ export class Annealer<Value> {
         );
     }
 
-    private tryMove({ temperature, penaltyWeight, extensionProbability }: StepSettings): void {
+    private tryMove(settings: StepSettings): void {
         const column = this.pickIndex(this.movableColumnIndexes);
         const first = this.pickRow(this.movableRowIndexes[column]);
         const second = this.pickIndex(this.movableRowIndexes[column]);
@@ -123,8 +125,17 @@ export class Annealer<Value> {
             firstRow[nextColumn] = this.rows[second][nextColumn];
             secondRow[nextColumn] = this.rows[first][nextColumn];
             nextColumn = this.pickIndex(this.movableColumnIndexes);
-        } while (uniformFloat32(this.random) < extensionProbability && this.canSwap(first, second, nextColumn));
+        } while (uniformFloat32(this.random) < settings.extensionProbability && this.canSwap(first, second, nextColumn));
+        this.tryRows(first, firstRow, second, secondRow, settings);
+    }
 
+    private tryRows(
+        first: number,
+        firstRow: Value[],
+        second: number,
+        secondRow: Value[],
+        { temperature, penaltyWeight }: StepSettings
+    ): void {
         const { problem, scores, sharedKeys } = this;
         const firstScore = problem.scoreRow(first, firstRow, this.needsCost);
         const secondScore = problem.scoreRow(second, secondRow, this.needsCost);
@@ -147,6 +158,7 @@ export class Annealer<Value> {
             return;
         }
 
+        const hasNewPenalties = firstScore.penalty !== scores[first].penalty || secondScore.penalty !== scores[second].penalty;
         this.rows[first] = firstRow;
         this.rows[second] = secondRow;
         scores[first] = firstScore;
@@ -156,6 +168,9 @@ export class Annealer<Value> {
         this.penalty += rowPenaltyChange + sharedPenalty - this.sharedPenalty;
         this.sharedPenalty = sharedPenalty;
         this.cost += costChange;
+        if (hasNewPenalties) {
+            this.penalizedRowIndexes = this.findPenalizedRows();
+        }
         if (this.penalty < this.best.penalty || (this.penalty === this.best.penalty && this.cost < this.best.cost)) {
             this.best = { rows: [...this.rows], penalty: this.penalty, cost: this.cost };
         }

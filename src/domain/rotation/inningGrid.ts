@@ -23,8 +23,9 @@ export interface InningGrid {
     currentInning: number;
     /** Innings 1 to `completedInningCount` are read-only. */
     completedInningCount: number;
-    /** The positions to cover in each inning, without those left vacant on purpose. */
+    /** The field's positions, without `vacantPositions`. */
     positions: FieldingPosition[];
+    vacantPositions: FieldingPosition[];
     /** One row per batter, in batting order. */
     rows: InningGridRow[];
 }
@@ -101,13 +102,21 @@ export function buildInningGrid(lineup: Lineup): InningGrid {
         currentInning,
         completedInningCount: game?.completedInnings.length ?? 0,
         positions: getFieldingPositions(lineup.outfielderCount).filter((position) => !lineup.vacantPositions.includes(position)),
+        vacantPositions: lineup.vacantPositions,
         rows,
     };
 }
 
-/** Returns the positions that nobody covers in `inning`. */
-export function getOpenPositions(grid: InningGrid, inning: number): FieldingPosition[] {
-    return grid.positions.filter((position) => grid.rows.every(({ cells }) => cells[inning - 1] !== position));
+function countPresentPlayers({ rows }: InningGrid, inning: number): number {
+    return rows.filter(({ cells }) => cells[inning - 1] !== 'absent').length;
+}
+
+/** A position that a short-handed team leaves vacant is covered again in the innings for which enough players have arrived. */
+export function getPositionsToCover(grid: InningGrid, inning: number): FieldingPosition[] {
+    const { positions, vacantPositions, currentInning } = grid;
+    const isShortHanded = countPresentPlayers(grid, currentInning) <= positions.length;
+    const surplusCount = isShortHanded ? Math.max(countPresentPlayers(grid, inning) - positions.length, 0) : 0;
+    return [...positions, ...vacantPositions.slice(0, surplusCount)];
 }
 
 /** Returns `lineup` with the defense of `inning` on the field, for display only. */

@@ -112,7 +112,7 @@ export function setPlanCell(change: CellChange): LineupEdit {
         const params = { player: getPlayerLabel(lineup, context.roster, playerId), inning };
         const description =
             cell === 'sitting'
-                ? describeChange('planCellLocked', params)
+                ? describeChange('planCellBenched', params)
                 : describeChange('planPositionSet', { ...params, position: cell });
         return finishEdit(lineup, updateLock(storeCells(lineup, grid, cellRows), change, true), context, description);
     };

@@ -7,7 +7,14 @@ import type { FieldingPosition } from '../positions';
 import type { Lineup, Player, RotationRules } from '../records';
 import type { SearchProblem } from './annealer';
 import { drawDefense } from './initialDefense';
-import { buildInningGrid, isFieldingCell, type InningCell, type InningGrid, type InningGridRow } from './inningGrid';
+import {
+    buildInningGrid,
+    getPositionsToCover,
+    isFieldingCell,
+    type InningCell,
+    type InningGrid,
+    type InningGridRow,
+} from './inningGrid';
 import { countInnings, getInningsThrough, type InningSet } from './inningSet';
 import { summarizeInnings } from './playerInnings';
 import { createPreferenceCost } from './preferences';
@@ -55,7 +62,7 @@ function drawInitialRows(
         const fixedCells = rows.filter((_, index) => !isMovable[index][column]).map((cells) => cells[column]);
         const defense = drawDefense(
             movableIndexes.map((index) => blockedPositions[index]),
-            grid.positions.filter((position) => !fixedCells.includes(position)),
+            getPositionsToCover(grid, column + 1).filter((position) => !fixedCells.includes(position)),
             random
         );
         movableIndexes.forEach((rowIndex, index) => {
@@ -102,7 +109,7 @@ function buildSearchProblem(
                 seasonBenchRatio: seasonBenchRatios[index],
                 presentInningCount: cells.filter((cell) => cell !== 'absent').length,
             },
-            grid.positions
+            [...grid.positions, ...grid.vacantPositions]
         )
     );
     const pitcherRules = getEnabledPlayerRules(rules);

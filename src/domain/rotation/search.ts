@@ -7,7 +7,7 @@ const SLICE_STEP_COUNT = 250;
 
 /** Divided by the lowest penalty found, so a table that is far from valid is given up sooner than a near miss. */
 const MAX_REPAIR_STEP_COUNT = 240_000;
-const REPAIR_SETTINGS: StepSettings = { temperature: 0.3, penaltyWeight: 1, extensionProbability: 0.75 };
+const REPAIR_SETTINGS: StepSettings = { temperature: 0.4, penaltyWeight: 1, extensionProbability: 0.85 };
 /** The part of the reported progress that the repair phase takes. */
 const REPAIR_PROGRESS = 0.8;
 

@@ -22,7 +22,7 @@ export function storeCells(lineup: Lineup, grid: InningGrid, cellRows: readonly 
     const futureInnings = Array.from({ length: grid.inningCount - grid.currentInning }, (_, index) => {
         const inning = grid.currentInning + index + 1;
         return { inning, assignments: getAssignments(inning) };
-    });
+    }).filter(({ assignments }) => Object.keys(assignments).length > 0);
     const plan = getInningPlan(lineup);
     // A lock on a cell that held no position, which `grid` omits, must not pin the position that the cell gets now.
     const locks = grid.rows.flatMap(({ playerId, lockedInnings }) => lockedInnings.map((inning) => ({ inning, playerId })));

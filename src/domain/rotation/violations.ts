@@ -1,6 +1,6 @@
 import type { FieldingPosition } from '../positions';
 import type { Player, RotationRules } from '../records';
-import { getOpenPositions, isFieldingCell, type InningGrid } from './inningGrid';
+import { getPositionsToCover, isFieldingCell, type InningGrid } from './inningGrid';
 import { getInningsThrough, listInnings, type InningSet } from './inningSet';
 import { summarizeInnings } from './playerInnings';
 import { findEarlyBench, getBlockedPositions, getEnabledPlayerRules } from './rules';
@@ -11,7 +11,7 @@ export interface Violation {
     inning: number;
 }
 
-export interface OpenPosition {
+interface OpenPosition {
     position: FieldingPosition;
     inning: number;
 }
@@ -52,6 +52,10 @@ function findViolations(grid: InningGrid, rules: RotationRules, roster: readonly
         );
     }
     return violations.sort((first, second) => first.inning - second.inning);
+}
+
+function getOpenPositions(grid: InningGrid, inning: number): FieldingPosition[] {
+    return getPositionsToCover(grid, inning).filter((position) => grid.rows.every(({ cells }) => cells[inning - 1] !== position));
 }
 
 /** Checks `grid` with the rule functions that the planner uses. A rule that unplanned cells can still meet is not reported. */

@@ -119,6 +119,7 @@ export const innings = {
         summary_one: '{{count}} game · {{innings}} played',
         summary_other: '{{count}} games · {{innings}} played',
         categories: { pitcher: 'Pitcher', catcher: 'Catcher', infield: 'Infield', outfield: 'Outfield', bench: 'Bench' },
+        shortCategories: { pitcher: 'P', catcher: 'C', infield: 'IF', outfield: 'OF', bench: 'SIT' },
         emptyTitle: 'No innings played yet',
         emptyMessage: 'Press Start game in a lineup. Each inning counts here once it has been played.',
         emptyAction: 'Go to lineups',

@@ -121,6 +121,7 @@ export const innings: typeof english = {
         summary_one: '{{count}}試合・{{innings}}',
         summary_other: '{{count}}試合・{{innings}}',
         categories: { pitcher: '投手', catcher: '捕手', infield: '内野', outfield: '外野', bench: 'ベンチ' },
+        shortCategories: { pitcher: '投', catcher: '捕', infield: '内', outfield: '外', bench: '控' },
         emptyTitle: 'まだ記録がありません',
         emptyMessage: 'オーダーで「試合開始」を押すと、終わった回から順に集計されます。',
         emptyAction: 'オーダー一覧へ',
