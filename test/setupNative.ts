@@ -1,8 +1,17 @@
 import 'expo-router/testing-library';
 import 'react-native-gesture-handler/jestSetup';
 
+import { Dimensions, ScrollView } from 'react-native';
+
 // The router's testing library installs Reanimated's mock, whose shared values do not survive a render. Reanimated itself runs in Jest.
 jest.dontMock('react-native-reanimated');
+
+// Reanimated warns about a scroll view that has no native tag.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
+
+// The preset's default window is as large as a tablet's.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableWithoutFeedback, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,13 +14,14 @@ const RETURN_SPRING = { duration: 180, dampingRatio: 1 };
 const PRESSED_OPACITY = 0.7;
 const LIFTED_OPACITY = 0.3;
 
-interface DraggableProps extends Pick<PressableProps, 'aria-label' | 'accessibilityHint' | 'onPress'> {
+interface DraggableProps extends Pick<AccessibilityProps, 'aria-label' | 'accessibilityHint'> {
     controller: DragController;
     source: DragSource;
     isSelected: boolean;
     canDrag?: boolean;
     /** The gesture of the bench's scroll view. It runs alongside the drag, so that a diagonal drag is never lost to it. */
     scrollGesture?: NativeGesture;
+    onPress: () => void;
     onDrop: (move: PlayerMove) => void;
     style?: StyleProp<ViewStyle>;
     children: ReactNode;
@@ -28,7 +29,7 @@ interface DraggableProps extends Pick<PressableProps, 'aria-label' | 'accessibil
 
 /** A player who can be tapped, or dragged to a spot or to the bench. */
 export function Draggable(props: DraggableProps): ReactElement {
-    const { controller, source, isSelected, canDrag = true, scrollGesture, onDrop, style, children, ...pressableProps } = props;
+    const { controller, source, isSelected, canDrag = true, scrollGesture, onPress, onDrop, style, children, ...labels } = props;
     const { values, prepareDrag } = controller;
     const isOnBench = scrollGesture !== undefined;
     const start = useSharedValue<Point | null>(null);
@@ -91,9 +92,12 @@ export function Draggable(props: DraggableProps): ReactElement {
     return (
         <GestureDetector gesture={gesture}>
             <Animated.View style={[style, feedbackStyle]}>
-                <Pressable {...pressableProps} role="button" accessibilityState={{ selected: isSelected }}>
-                    {children}
-                </Pressable>
+                {/* This touchable has no pressed state to render; `feedbackStyle` shows the press. */}
+                <TouchableWithoutFeedback accessibilityState={{ selected: isSelected }} onPress={onPress}>
+                    <View {...labels} role="button">
+                        {children}
+                    </View>
+                </TouchableWithoutFeedback>
             </Animated.View>
         </GestureDetector>
     );

@@ -1,0 +1,30 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { loadScenes, openScene } from './screenshots/scene';
+
+const THEME_TRANSITION_MS = 200;
+
+for (const scene of loadScenes()) {
+    const language = scene.language ?? 'en';
+
+    test.describe(scene.name, () => {
+        test.use({ locale: language });
+
+        test('has no serious accessibility violation in either theme', async ({ page }) => {
+            await openScene(page, scene, language);
+
+            for (const colorScheme of ['light', 'dark'] as const) {
+                await page.emulateMedia({ colorScheme });
+                await page.waitForTimeout(THEME_TRANSITION_MS);
+                const { violations } = await new AxeBuilder({ page }).analyze();
+                const seriousViolations = violations
+                    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+                    .flatMap(({ id, nodes }) =>
+                        nodes.map(({ html, failureSummary }) => `${colorScheme} ${id}: ${html} ${failureSummary}`)
+                    );
+                expect(seriousViolations).toEqual([]);
+            }
+        });
+    });
+}
