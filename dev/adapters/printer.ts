@@ -1,9 +1,9 @@
 import { Asset } from 'expo-asset';
 
-import { createTemporaryFile } from './fileSharing';
 import type { Printer } from '../../src/services/outputTypes';
 import { FONT_ASSETS } from '../../src/styles/fonts';
 import { PRINT_FONT_FAMILIES } from '../../src/styles/print';
+import { createTemporaryFile } from './fileSharing';
 
 /** A page cannot write a PDF, so the file is the HTML that a phone would convert. The browser's print dialog can save it as a PDF. */
 export const printer: Printer = {

@@ -1,7 +1,7 @@
 import { toBlob } from 'html-to-image';
 
-import { createTemporaryFile } from './fileSharing';
 import type { ViewCapture } from '../../src/services/outputTypes';
+import { createTemporaryFile } from './fileSharing';
 
 export const viewCapture: ViewCapture = {
     capturePng: async (view, { fileName, width }) => {

@@ -1,6 +1,6 @@
+import type { PositionGroup } from '../domain/rotation/inningGrid';
 import { BRAND_COLORS, LIGHT_COLORS, LIGHT_FIELD_COLORS, type FieldColors } from './colors';
 import type { FONT_ASSETS } from './fonts';
-import type { PositionGroup } from '../domain/rotation/inningGrid';
 
 /** The colors of printed pages and shared sheets, whatever the app's theme. Each keeps its meaning in black and white. */
 export const PRINT_COLORS = {
@@ -51,6 +51,7 @@ export const PAPER_FIELD_PALETTE: FieldPalette = {
     openMarker: PRINT_COLORS.paper,
     markerOutline: BRAND_COLORS.navy,
     plateOutline: BRAND_COLORS.navy,
+    orderBadge: '#FFD98A',
 };
 
 /** The bundled fonts that outputs use for Latin text, and that each PDF embeds. */

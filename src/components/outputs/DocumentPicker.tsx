@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.control,
     },
     tallTile: { flexBasis: '20%', paddingVertical: SPACING.sm },
-    wideTile: { flexBasis: '30%', flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
+    wideTile: { minWidth: '28%', flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
     label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -23,6 +23,7 @@ export function FilePreview({ output: { format, drawing }, documentName, canvasR
     const previewScale = frameSize ? Math.min(frameSize.width / drawing.width, frameSize.height / drawing.height) : 1;
     // An image is laid out at its size in pixels and scaled by a transform, so that the preview is the view that is captured.
     const canvasScale = format === 'png' ? IMAGE_SCALE / PixelRatio.get() : previewScale;
+    const canvasSize = { width: drawing.width * canvasScale, height: drawing.height * canvasScale };
 
     return (
         <View onLayout={handleLayout} style={[styles.frame, !frameSize && styles.unmeasured]}>
@@ -32,8 +33,8 @@ export function FilePreview({ output: { format, drawing }, documentName, canvasR
                 style={[styles.page, { width: drawing.width * previewScale, height: drawing.height * previewScale }]}
             >
                 <View style={styles.viewport}>
-                    <View style={[styles.canvas, { transform: [{ scale: previewScale / canvasScale }] }]}>
-                        <View ref={canvasRef} collapsable={false} style={{ backgroundColor: drawing.background }}>
+                    <View style={[styles.canvas, canvasSize, { transform: [{ scale: previewScale / canvasScale }] }]}>
+                        <View ref={canvasRef} collapsable={false} style={[canvasSize, { backgroundColor: drawing.background }]}>
                             <DrawingView drawing={drawing} scale={canvasScale} />
                         </View>
                     </View>

@@ -18,9 +18,9 @@ import { DocumentPicker } from './DocumentPicker';
 import { FilePreview } from './FilePreview';
 import { TextPreview } from './TextPreview';
 import { useIncompleteWarning } from './useIncompleteWarning';
-import { useOutputActions, type OutputAction } from './useOutputActions';
+import { FORMAT_ACTIONS, useOutputActions, type OutputAction } from './useOutputActions';
 
-const ACTION_ICONS: Record<OutputAction['id'], IconName> = {
+const ACTION_ICONS: Record<OutputAction, IconName> = {
     shareImage: 'share-variant-outline',
     sharePdf: 'share-variant-outline',
     shareText: 'share-variant-outline',
@@ -56,8 +56,9 @@ function SharePrintSheet({ lineup, team }: { lineup: Lineup; team: Team }): Reac
     const canvasRef = useRef<View>(null);
     const confirmIncomplete = useIncompleteWarning(lineup, roster);
     const showsLineup = outputId !== 'blankScoresheetPdf';
-    const { actions, pendingActionId } = useOutputActions(output, canvasRef, async () => !showsLineup || confirmIncomplete());
-    const isPending = pendingActionId !== null;
+    const { runAction, pendingAction } = useOutputActions(output, canvasRef, async () => !showsLineup || confirmIncomplete());
+    const actions = FORMAT_ACTIONS[output.format];
+    const isPending = pendingAction !== null;
     const variantIds = DOCUMENT_OUTPUT_IDS[documentId];
 
     return (
@@ -96,15 +97,15 @@ function SharePrintSheet({ lineup, team }: { lineup: Lineup; team: Team }): Reac
                 </View>
             </View>
             <BottomBar>
-                {actions.map(({ id, run }, index) => (
+                {actions.map((action, index) => (
                     <Button
-                        key={id}
+                        key={action}
                         variant={index === actions.length - 1 ? 'accent' : 'outlined'}
-                        icon={ACTION_ICONS[id]}
-                        label={t(`outputs.actions.${id}`)}
+                        icon={ACTION_ICONS[action]}
+                        label={t(`outputs.actions.${action}`)}
                         disabled={isPending}
-                        isLoading={id === pendingActionId}
-                        onPress={run}
+                        isLoading={action === pendingAction}
+                        onPress={() => void runAction(action)}
                         style={styles.action}
                     />
                 ))}
@@ -125,7 +126,7 @@ const styles = StyleSheet.create({
     inert: { pointerEvents: 'none' },
     options: { gap: SPACING.sm },
     optionRow: { flexDirection: 'row', alignItems: 'center' },
-    optionLabel: { width: 72 },
+    optionLabel: { minWidth: 72, paddingRight: SPACING.sm },
     optionControl: { flex: 1 },
     action: { flex: 1 },
 });

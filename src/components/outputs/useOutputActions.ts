@@ -9,15 +9,15 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 
-export interface OutputAction {
-    id: 'shareImage' | 'sharePdf' | 'shareText' | 'print' | 'copy';
-    run: () => void;
-}
+/** What can be done with each format; the main action is last. */
+export const FORMAT_ACTIONS = { png: ['shareImage'], pdf: ['sharePdf', 'print'], text: ['shareText', 'copy'] } as const;
+
+export type OutputAction = (typeof FORMAT_ACTIONS)[Output['format']][number];
 
 interface OutputActions {
-    /** What can be done with the output; the main action is last. */
-    actions: OutputAction[];
-    pendingActionId: OutputAction['id'] | null;
+    /** Does nothing while another action runs. */
+    runAction: (action: OutputAction) => Promise<void>;
+    pendingAction: OutputAction | null;
 }
 
 const PDF_MIME_TYPE = 'application/pdf';
@@ -33,27 +33,9 @@ export function useOutputActions(
     const confirm = useConfirm();
     const showSnackbar = useSnackbar();
     const { printer, viewCapture, fileSharing, copyText } = useAdapters();
-    const [pendingActionId, setPendingActionId] = useState<OutputActions['pendingActionId']>(null);
+    const [pendingAction, setPendingAction] = useState<OutputAction | null>(null);
     // A second tap can arrive before the render that disables the buttons.
     const isRunningRef = useRef(false);
-
-    async function runExclusively(id: OutputAction['id'], perform: () => Promise<void>): Promise<void> {
-        if (isRunningRef.current) {
-            return;
-        }
-        isRunningRef.current = true;
-        try {
-            if (await confirmStart()) {
-                setPendingActionId(id);
-                await perform();
-            }
-        } catch {
-            showSnackbar(t('outputs.failed'));
-        } finally {
-            isRunningRef.current = false;
-            setPendingActionId(null);
-        }
-    }
 
     async function shareImage({ fileName, drawing }: FileOutput): Promise<void> {
         if (canvasRef.current === null) {
@@ -93,25 +75,34 @@ export function useOutputActions(
         showSnackbar(t('outputs.copied'));
     }
 
-    function listActions(): [OutputAction['id'], () => Promise<void>][] {
+    function performAction(action: OutputAction): Promise<void> {
         switch (output.format) {
             case 'png':
-                return [['shareImage', () => shareImage(output)]];
+                return shareImage(output);
             case 'pdf':
-                return [
-                    ['sharePdf', () => sharePdf(output)],
-                    ['print', () => printPdf(output)],
-                ];
+                return action === 'print' ? printPdf(output) : sharePdf(output);
             case 'text':
-                return [
-                    ['shareText', () => fileSharing.shareText(output.text)],
-                    ['copy', () => copyLineup(output.text)],
-                ];
+                return action === 'copy' ? copyLineup(output.text) : fileSharing.shareText(output.text);
         }
     }
 
-    return {
-        actions: listActions().map(([id, perform]) => ({ id, run: () => void runExclusively(id, perform) })),
-        pendingActionId,
-    };
+    async function runAction(action: OutputAction): Promise<void> {
+        if (isRunningRef.current) {
+            return;
+        }
+        isRunningRef.current = true;
+        try {
+            if (await confirmStart()) {
+                setPendingAction(action);
+                await performAction(action);
+            }
+        } catch {
+            showSnackbar(t('outputs.failed'));
+        } finally {
+            isRunningRef.current = false;
+            setPendingAction(null);
+        }
+    }
+
+    return { runAction, pendingAction };
 }

@@ -67,6 +67,6 @@ export function traceOutline({ x, y, width, height }: Box): string {
 }
 
 /** Scales `shapes` and moves their origin to `x` and `y`. */
-export function placeShapes(shapes: Shape[], { x, y }: Pick<Box, 'x' | 'y'>, scale: number): Shape {
+export function transformShapes(shapes: Shape[], { x, y }: Pick<Box, 'x' | 'y'>, scale: number): Shape {
     return { type: 'group', transform: `translate(${x} ${y}) scale(${scale})`, shapes };
 }

@@ -18,13 +18,13 @@ const LINE_HEIGHT = 1.2;
 const BASELINE_OFFSET = 0.36;
 const MAX_LINE_COUNT = 3;
 /** A text takes another line only when that makes its font this many times larger. */
-const MIN_WRAP_GAIN = 1.25;
+const MIN_WRAP_GAIN = 1.15;
+const MAX_UNBROKEN_WORD_LENGTH = 16;
 const ALIGN_OFFSETS = { start: 0, middle: 0.5, end: 1 };
 
-/** Breaks `text` into at most `lineCount` lines of similar length: at spaces when it has enough words, and else anywhere. */
+/** Breaks `text` into at most `lineCount` lines of similar length: at spaces, and inside a very long word. */
 function breakLines(text: string, lineCount: number): string[] {
-    const words = text.split(/(?<=\s)/);
-    const pieces = words.length >= lineCount ? words : [...text];
+    const pieces = text.split(/(?<=\s)/).flatMap((word) => (word.length > MAX_UNBROKEN_WORD_LENGTH ? [...word] : word));
     const lines = Array.from({ length: lineCount }, () => '');
     let offset = 0;
     for (const piece of pieces) {

@@ -1,7 +1,7 @@
 import { FIELD_HEIGHT, FIELD_WIDTH } from '../../styles/fieldDrawing';
 import type { FieldPalette } from '../../styles/print';
 import { FLEX, insetBox, splitColumns, type Box } from '../drawing/box';
-import { placeShapes, type Shape } from '../drawing/shapes';
+import { transformShapes, type Shape } from '../drawing/shapes';
 import { drawText, truncateText, type TextStyle } from '../drawing/text';
 import type { FieldSpot } from '../outputModel';
 
@@ -19,7 +19,7 @@ function drawDisc(
     style: TextStyle,
     paint: { fill: string; stroke?: string }
 ): Shape[] {
-    const labelBox = insetBox({ x: cx - r, y: cy - r, width: 2 * r, height: 2 * r }, r * 0.2, 0);
+    const labelBox = insetBox({ x: cx - r, y: cy - r, width: 2 * r, height: 2 * r }, r * 0.3, 0);
     return [{ type: 'circle', cx, cy, r, strokeWidth: 2, ...paint }, ...drawText(label, labelBox, { ...style, align: 'middle' })];
 }
 
@@ -59,7 +59,7 @@ function drawMarker(spot: FieldSpot, palette: FieldPalette): Shape[] {
 export function drawFieldDiagram(spots: FieldSpot[], palette: FieldPalette, box: Box): Shape {
     const scale = Math.min(box.width / FIELD_WIDTH, box.height / FIELD_HEIGHT);
     const origin = insetBox(box, (box.width - FIELD_WIDTH * scale) / 2, (box.height - FIELD_HEIGHT * scale) / 2);
-    return placeShapes(
+    return transformShapes(
         [{ type: 'field', colors: palette.field }, ...spots.flatMap((spot) => drawMarker(spot, palette))],
         origin,
         scale

@@ -18,18 +18,21 @@ const MAX_ONE_COLUMN_ROW_COUNT = 15;
 
 function drawOrder(model: OutputModel, box: Box): Shape[] {
     const { currentRows } = model;
-    const { order, jerseyNumber, name, position } = createPlayerColumns(model, 21);
     if (currentRows.length <= MAX_ONE_COLUMN_ROW_COUNT) {
+        const { order, jerseyNumber, name, position } = createPlayerColumns(model, 21);
         return drawTable<OrderRow>(
             { columns: [order, jerseyNumber, name, position], rows: currentRows, headerHeight: TABLE_HEADER_HEIGHT },
             box
         );
     }
-    const columns = [{ ...order, width: 26 }, { ...jerseyNumber, width: 26 }, name, { ...position, width: 30 }];
+    const { order, jerseyNumber, name, position } = createPlayerColumns(model, 14);
+    const columns = [{ ...order, width: 28 }, { ...jerseyNumber, width: 28 }, name, { ...position, width: 34 }];
     const rowCount = Math.ceil(currentRows.length / 2);
+    const rowHeight = (box.height - TABLE_HEADER_HEIGHT) / rowCount;
     return splitColumns(box, [FLEX, FLEX], 8).flatMap((half, index) => {
         const rows = currentRows.slice(index * rowCount, (index + 1) * rowCount);
-        return drawTable<OrderRow>({ columns, rows }, { ...half, height: (half.height * rows.length) / rowCount });
+        const height = TABLE_HEADER_HEIGHT + rows.length * rowHeight;
+        return drawTable<OrderRow>({ columns, rows, headerHeight: TABLE_HEADER_HEIGHT }, { ...half, height });
     });
 }
 

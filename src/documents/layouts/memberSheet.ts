@@ -1,6 +1,6 @@
 import { PRINT_COLORS } from '../../styles/print';
 import { createEqualTracks, FLEX, insetBox, splitColumns, splitRows, type Box } from '../drawing/box';
-import { placeShapes, strokeLines, traceTopEdge, type Shape } from '../drawing/shapes';
+import { transformShapes, strokeLines, traceTopEdge, type Shape } from '../drawing/shapes';
 import { drawTable, type Column } from '../drawing/table';
 import { drawText } from '../drawing/text';
 import { joinDetails, type OutputModel, type StarterRow, type Substitute } from '../outputModel';
@@ -9,10 +9,10 @@ import { MEMBER_SHEET_FORMS } from './memberSheetForms';
 import { createPlayerColumns, drawNameWithReading } from './playerColumns';
 
 const TABLE_HEADER_HEIGHT = 22;
-const NAME_SIZE = 17;
+const MAX_NAME_SIZE = 17;
 /** The heights of a bench row and of a substitute's line, relative to a batter's row. */
 const BENCH_ROW_FLEX = 0.75;
-const SUBSTITUTE_LINE_FLEX = 0.6;
+const SUBSTITUTE_LINE_FLEX = 0.7;
 /** The height of a batter's row where the sheet can grow, as in an image. */
 const PREFERRED_ROW_HEIGHT = 34;
 
@@ -60,13 +60,13 @@ function drawSubstitutes({ t }: OutputModel, substitutes: Substitute[], cell: Bo
     ];
 }
 
-function createColumns(model: OutputModel): Column<StarterRow>[] {
+function createColumns(model: OutputModel, nameSize: number): Column<StarterRow>[] {
     const { t, starterRows, language } = model;
-    const playerColumns = createPlayerColumns(model, NAME_SIZE);
+    const playerColumns = createPlayerColumns(model, nameSize);
     const name: Column<StarterRow> = {
         ...playerColumns.name,
         title: t('outputs.sheet.starter'),
-        drawCell: ({ player }, cell) => drawNameWithReading(player, cell, NAME_SIZE),
+        drawCell: ({ player }, cell) => drawNameWithReading(player, cell, nameSize),
     };
     const hasSubstitutes = starterRows.some(({ substitutes }) => substitutes.length > 0);
     return [
@@ -85,6 +85,8 @@ export function drawMemberSheet(model: OutputModel, box: Box): Shape[] {
     const form = MEMBER_SHEET_FORMS[model.language];
     const { starterFlex, benchFlex, benchGrid } = planRows(model);
     const rowHeight = (box.height - getFixedHeight(model)) / (starterFlex + benchFlex);
+    // A row that substitutes make taller keeps the font size of the others.
+    const columns = createColumns(model, Math.min(MAX_NAME_SIZE, rowHeight * 0.66));
     const [headerBox, tableBox, benchBox, footerBox] = splitRows(box, [
         form.headerHeight,
         TABLE_HEADER_HEIGHT + starterFlex * rowHeight,
@@ -93,10 +95,7 @@ export function drawMemberSheet(model: OutputModel, box: Box): Shape[] {
     ]);
     return [
         ...form.drawHeader(model, headerBox),
-        ...drawTable(
-            { columns: createColumns(model), rows: model.starterRows, headerHeight: TABLE_HEADER_HEIGHT, getRowFlex },
-            tableBox
-        ),
+        ...drawTable({ columns, rows: model.starterRows, headerHeight: TABLE_HEADER_HEIGHT, getRowFlex }, tableBox),
         ...drawBench(model, benchGrid, drawNameWithReading, benchBox),
         ...form.drawFooter(model, footerBox),
     ];
@@ -110,7 +109,7 @@ export function drawMemberSheetCopies(model: OutputModel, page: Box): Shape[] {
     const sheet = drawMemberSheet(model, { x: 0, y: 0, width: width / COPY_SCALE, height: height / COPY_SCALE });
     const cutLines = [`M0 ${page.height / 2}H${page.width}`, `M${page.width / 2} 0V${page.height}`];
     return [
-        ...copyBoxes.map((copyBox) => placeShapes(sheet, copyBox, COPY_SCALE)),
+        ...copyBoxes.map((copyBox) => transformShapes(sheet, copyBox, COPY_SCALE)),
         strokeLines(cutLines, PRINT_COLORS.mutedInk, 0.5, '5 4'),
     ];
 }

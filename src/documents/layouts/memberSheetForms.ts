@@ -39,7 +39,7 @@ const LINEUP_CARD: MemberSheetForm = {
     footerHeight: 50,
     columnKeys: ['order', 'jerseyNumber', 'name', 'position'],
     drawHeader: (model, box) => {
-        const [titleRow, gameRow, placeRow] = splitRows(box, [44, FLEX, FLEX, 3], 6);
+        const [titleRow, gameRow, venueRow] = splitRows(box, [44, FLEX, FLEX, 3], 6);
         const [teamBox, documentNameBox] = splitColumns({ ...titleRow, height: 42 }, [FLEX, 90], 8);
         const [, documentNameLine] = splitRows(documentNameBox, [14, FLEX]);
         return [
@@ -59,7 +59,7 @@ const LINEUP_CARD: MemberSheetForm = {
                     ['COMPETITION', model.competition],
                     ['VENUE', model.venue],
                 ],
-                placeRow
+                venueRow
             ),
         ];
     },
@@ -81,7 +81,7 @@ const LINEUP_CARD: MemberSheetForm = {
     },
 };
 
-export const BLANK_JAPANESE_DATE = '年　　　月　　　日';
+export const BLANK_JAPANESE_DATE = '年　　月　　日';
 
 const JAPANESE_MEMBER_SHEET: MemberSheetForm = {
     headerHeight: 132,

@@ -7,6 +7,7 @@ import type { OrderRow, OutputModel, OutputPlayer } from '../outputModel';
 
 /** In a lower cell, a reading goes beside its name instead of above it. */
 const MIN_STACKED_READING_HEIGHT = 23;
+const READING_SIZE = 8.5;
 
 export function drawName(player: OutputPlayer | null, cell: Box, size: number): Shape[] {
     return drawCellText(player?.name ?? '', cell, { font: 'body', size });
@@ -22,7 +23,7 @@ export function drawNameWithReading(player: OutputPlayer | null, cell: Box, size
             ? splitRows(content, [{ flex: 0.36 }, { flex: 0.64 }])
             : splitColumns(content, [FLEX, FLEX], 3).reverse();
     return [
-        ...drawText(player.nameReading, readingBox, { font: 'body', size: size * 0.52, color: PRINT_COLORS.mutedInk }),
+        ...drawText(player.nameReading, readingBox, { font: 'body', size: READING_SIZE, color: PRINT_COLORS.mutedInk }),
         ...drawText(player.name, nameBox, { font: 'body', size }),
     ];
 }

@@ -23,7 +23,7 @@ export const outputs = {
     preview: 'Enlarge preview: {{document}}',
     actions: { shareImage: 'Share image', sharePdf: 'Share PDF', shareText: 'Share', print: 'Print', copy: 'Copy as text' },
     copied: 'Lineup copied',
-    failed: 'That did not work. Check your storage space and try again.',
+    failed: 'This could not be prepared. Check your storage space and try again.',
     printUnavailable: { title: 'Printing isn’t available', message: 'You can share the PDF and print it from another app.' },
     incomplete: {
         title: 'This lineup is incomplete',

@@ -14,7 +14,7 @@ export const outputs: typeof english = {
     variantsLabel: '形式',
     variants: {
         memberSheetPdf: 'PDF',
-        memberSheetCopiesPdf: '4枚つづり',
+        memberSheetCopiesPdf: '4面付け',
         memberSheetImage: '画像',
         dugoutChartPdf: 'PDF',
         dugoutChartImage: '画像',
