@@ -4,6 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 
 const DRAG_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
+// Releasing a moving finger starts a fling, and Chromium drops the tap that follows a fling.
+const REST_DURATION_MS = 150;
 const LONG_PRESS_DURATION_MS = 800;
 
 interface Point {
@@ -54,6 +56,7 @@ export async function dragByTouch(page: Page, source: Locator, target: Locator |
     const touch = await startTouch(page, source);
     await sleep(holdMs);
     await touch.moveTo(target);
+    await sleep(REST_DURATION_MS);
     await touch.release();
 }
 
