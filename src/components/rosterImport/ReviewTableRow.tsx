@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { MAX_NAME_LENGTH, MAX_TAG_NAME_LENGTH } from '../../domain/records';
@@ -106,7 +106,10 @@ export const ReviewTableRow = memo(function ReviewTableRow({
                 <IconButton
                     icon="dots-vertical"
                     label={t('rosterImport.review.details', { row: id + 1 })}
-                    onPress={() => onOpenDetails(id)}
+                    onPress={() => {
+                        Keyboard.dismiss();
+                        onOpenDetails(id);
+                    }}
                 />
             </View>
             {notes.map(({ color, text }) => (

@@ -6,7 +6,7 @@ import { isJerseyNumber } from './values';
 /** When several columns claim one role, the highest rank wins: "Player First Name" over "First Name", "背番号" over "No.". */
 export const HEADER_RANKS = { generic: 1, specific: 2, playerPrefix: 3 } as const;
 
-export interface HeaderMatch {
+interface HeaderMatch {
     role: ColumnRole;
     rank: number;
 }

@@ -37,7 +37,7 @@ export type ReviewAction =
     | { type: 'appendTable'; table: RosterTable }
     | { type: 'appendRow'; skippedLineIndex?: number };
 
-export type Duplicate = 'onTeam' | 'inList';
+type Duplicate = 'onTeam' | 'inList';
 
 export interface RowStatus {
     row: ReviewRow;

@@ -4,11 +4,11 @@ export const rosterImport: typeof english = {
     title: '一括取り込み',
     sources: {
         file: 'ファイルを選ぶ',
-        fileHint: 'CSV・テキスト。列の順番は自由です',
+        fileHint: 'CSV・テキスト（列の順は自由）',
         camera: '写真を撮る',
         cameraHint: '印刷・手書きの名簿を読み取ります',
         library: '写真を選ぶ',
-        libraryHint: '保存済みの写真やスクリーンショット',
+        libraryHint: '保存済みの写真・画像',
         pasteHeading: 'またはテキストを貼り付け',
         pasteLabel: '名簿のテキスト',
         pastePlaceholder: '表計算・メール・チャットから\n\n山田 太郎, 7, 遊/二\n中村 蒼介, 18, 投手',
@@ -110,7 +110,7 @@ export const rosterImport: typeof english = {
     },
     columns: {
         title: '列の割り当て',
-        subtitle: '列をタップすると、取り込む項目を変更できます。',
+        subtitle: '列をタップして項目を変更できます。',
         unnamed: '{{column}}列目',
     },
     roles: {
