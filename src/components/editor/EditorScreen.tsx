@@ -3,23 +3,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeepAwake } from '../gameDay/useKeepAwake';
-import { DhToggle } from './DhToggle';
-import type { EditorContext, EditorSheet } from './editorContext';
-import { EditorSheets } from './EditorSheets';
-import { LineupBoard } from './LineupBoard';
-import { useUndoRedo } from './useUndoRedo';
 import { isGameInProgress } from '../../domain/lineup';
 import type { Lineup } from '../../domain/records';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useLineupEdit } from '../../hooks/useLineupEdit';
 import { useRouteLineup } from '../../hooks/useRouteLineup';
 import { formatLineupSummary } from '../../i18n/lineupSummary';
 import { selectRoster, selectTeam, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
 import { HeaderButton, NotFoundScreen, Screen, SegmentedControl } from '../common';
+import { useGameEdit } from '../gameDay/useGameEdit';
+import { useKeepAwake } from '../gameDay/useKeepAwake';
 import { InningsTab } from '../innings/InningsTab';
+import { DhToggle } from './DhToggle';
+import type { EditorContext, EditorSheet } from './editorContext';
+import { EditorSheets } from './EditorSheets';
+import { LineupBoard } from './LineupBoard';
+import { useUndoRedo } from './useUndoRedo';
 
 type EditorView = 'field' | 'order' | 'innings';
 
@@ -50,7 +50,7 @@ function Editor({ lineup }: { lineup: Lineup }): ReactElement {
     const isTablet = useIsTablet();
     const teamName = useAppSelector((state) => selectTeam(state, lineup.teamId)?.name ?? '');
     const roster = useAppSelector((state) => selectRoster(state, lineup.teamId));
-    const applyEdit = useLineupEdit(lineup.id);
+    const applyEdit = useGameEdit(lineup, roster);
     const [sheet, setSheet] = useState<EditorSheet | null>(null);
     const [chosenView, setChosenView] = useState<EditorView>('field');
     const editor: EditorContext = { lineup, roster, applyEdit, setSheet };

@@ -1,12 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AddPlayersSheet } from './AddPlayersSheet';
-import type { EditorContext, EditorSheet } from './editorContext';
-import { EditorMenu } from './EditorMenu';
-import { NewPlayerSheet } from './NewPlayerSheet';
-import { PlayerPickerSheet } from './PlayerPickerSheet';
-import { PositionSheet } from './PositionSheet';
-import { SlotActionsSheet } from './SlotActionsSheet';
 import { AttendanceSheet } from '../gameDay/AttendanceSheet';
 import { ChangeMenu } from '../gameDay/ChangeMenu';
 import { ChangesSheet } from '../gameDay/ChangesSheet';
@@ -16,6 +9,13 @@ import { PinchSheet } from '../gameDay/PinchSheet';
 import { PositionChangesSheet } from '../gameDay/PositionChangesSheet';
 import { SubstitutionLogSheet } from '../gameDay/SubstitutionLogSheet';
 import { EditLineupDetailsSheet } from '../lineups/EditLineupDetailsSheet';
+import { AddPlayersSheet } from './AddPlayersSheet';
+import type { EditorContext, EditorSheet } from './editorContext';
+import { EditorMenu } from './EditorMenu';
+import { NewPlayerSheet } from './NewPlayerSheet';
+import { PlayerPickerSheet } from './PlayerPickerSheet';
+import { PositionSheet } from './PositionSheet';
+import { SlotActionsSheet } from './SlotActionsSheet';
 
 export function EditorSheets({ editor, sheet }: { editor: EditorContext; sheet: EditorSheet }): ReactElement {
     function closeSheet(): void {

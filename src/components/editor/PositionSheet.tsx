@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { findSlotByOrder, movePlayer, resolvePlayer } from '../../domain/lineup';
 import { PITCHER_ORDER } from '../../domain/records';
 import { ListRow, PositionBadge, Sheet } from '../common';
-import type { EditorContext } from './editorContext';
 import { getFieldSpots } from '../field/fieldSpots';
+import type { EditorContext } from './editorContext';
 
 /** Moves the player in slot `order` to another position, swapping with whoever has it. */
 export function PositionSheet({ editor, order }: { editor: EditorContext; order: number }): ReactElement | null {

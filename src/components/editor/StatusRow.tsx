@@ -115,10 +115,11 @@ function LineupStatus({ editor }: { editor: EditorContext }): ReactElement {
     if (!issues || lineup.game?.isFinished) {
         return <GameBar editor={editor} />;
     }
+    const message = lineup.game ? `${t('gameDay.game.inning', { inning: lineup.game.inning })} · ${issues}` : issues;
     const autoFill = { label: t('editor.autoFill'), onPress: () => applyEdit(autoFillLineup()) };
     return (
         <>
-            <Banner hasFixedHeight tone="warning" message={issues} action={autoFill} style={styles.fill} />
+            <Banner hasFixedHeight tone="warning" message={message} action={autoFill} style={styles.fill} />
             {lineup.game && <IconButton icon="skip-next-outline" {...nextInning} />}
         </>
     );

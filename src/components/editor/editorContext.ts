@@ -1,7 +1,7 @@
-import type { PickerTarget } from './pickerTarget';
 import type { LineupChange, SubstitutionKind } from '../../domain/lineup';
 import type { Lineup, Player } from '../../domain/records';
 import type { ApplyEdit } from '../../hooks/useLineupEdit';
+import type { PickerTarget } from './pickerTarget';
 
 export type EditorSheet =
     | { type: 'menu' }

@@ -95,17 +95,17 @@ export function FormatSheet({ editor }: { editor: EditorContext }): ReactElement
                 />
                 <ToggleRow
                     role="radio"
-                    title={t('gameDay.format.extraHitters')}
-                    description={t('gameDay.format.extraHittersHint')}
-                    isOn={hasExtraHitters}
-                    onChange={() => changeFormat({ battingFormat: 'standard', slotCount: Math.max(slotCount, minSlotCount + 1) })}
-                />
-                <ToggleRow
-                    role="radio"
                     title={t('gameDay.format.everyone')}
                     description={t('gameDay.format.everyoneHint', { limit: MAX_SLOT_COUNT })}
                     isOn={isEveryoneFormat}
                     onChange={() => changeFormat({ battingFormat: 'everyone' })}
+                />
+                <ToggleRow
+                    role="radio"
+                    title={t('gameDay.format.extraHitters')}
+                    description={t('gameDay.format.extraHittersHint')}
+                    isOn={hasExtraHitters}
+                    onChange={() => changeFormat({ battingFormat: 'standard', slotCount: Math.max(slotCount, minSlotCount + 1) })}
                 />
             </View>
             {hasExtraHitters && (

@@ -42,7 +42,7 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
     }
     return (
         <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
-            <Text {...SINGLE_LINE_PROPS} variant="titleLarge" style={[styles.fill, { color: colors.onPrimaryContainer }]}>
+            <Text {...SINGLE_LINE_PROPS} variant="titleLarge" style={[styles.inning, { color: colors.onPrimaryContainer }]}>
                 {t('gameDay.game.inning', { inning: game.inning })}
             </Text>
             <IconButton
@@ -67,8 +67,9 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    inning: { flexGrow: 1, flexShrink: 0 },
     bar: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, borderRadius: RADIUS.control },
-    button: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+    button: { flexShrink: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
     mainButton: {
         marginLeft: SPACING.xs,
         paddingHorizontal: 10,

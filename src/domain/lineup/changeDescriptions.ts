@@ -15,11 +15,6 @@ function formatSlot(lineup: Lineup, roster: readonly Player[], { playerId, posit
     return `${playerId === null ? '–' : getPlayerLabel(lineup, roster, playerId)}${position === null ? '' : ` (${position})`}`;
 }
 
-/** Returns one line for each slot, such as "4. #7 Ota (SS)". */
-export function formatBattingOrder(lineup: Lineup, roster: readonly Player[]): string {
-    return lineup.slots.map((slot) => `${slot.order}. ${formatSlot(lineup, roster, slot)}`).join('\n');
-}
-
 /** Describes one player's move to the position of `slot`, naming the player who had that position. */
 export function describeMove(previous: Lineup, roster: readonly Player[], slot: Omit<LineupSlot, 'order'>): ChangeDescription {
     const player = getPlayerLabel(previous, roster, slot.playerId ?? '');

@@ -1,7 +1,7 @@
 import type { Position, SpotPosition } from '../positions';
 import { PITCHER_ORDER, type Lineup, type LineupSlot } from '../records';
 import { findSlotByOrder, findSlotByPosition, getBatterIds, getSlotsWithPitcher, getSpots } from './alignment';
-import { describeChanges, formatBattingOrder, getChangedSlots } from './changeDescriptions';
+import { describeChanges, getChangedSlots } from './changeDescriptions';
 import type { EditContext, EditMessage, EditResult, LineupEdit } from './edit';
 import { enterPlayer, getReentryWarnings, refuseNonBenchPlayer, refuseUnavailablePlayer, type PlayerEntry } from './entry';
 import { finishEdit } from './finishEdit';
@@ -147,7 +147,7 @@ export function previewChanges(lineup: Lineup, changes: readonly LineupChange[],
     return { lineup: draft.lineup, slots, hasChanges: hasChanges(lineup, draft), endsDh, leavingOrder };
 }
 
-/** Applies `changes` in sequence to a standard-format lineup, as one edit. When they end the DH, a warning holds the new order. */
+/** Applies `changes` in sequence to a standard-format lineup, as one edit. The result has a warning when they end the DH. */
 export function makeChanges(changes: readonly LineupChange[]): LineupEdit {
     return (lineup, context) => {
         if (lineup.battingFormat === 'everyone') {
@@ -159,7 +159,7 @@ export function makeChanges(changes: readonly LineupChange[]): LineupEdit {
         }
         const endsDh = isDhLost(draft);
         const next = logFinalPositions(lineup, endsDh ? endDh(draft, context.now) : draft.lineup);
-        const dhWarnings = endsDh ? [createEditMessage('dhEnds', { battingOrder: formatBattingOrder(next, context.roster) })] : [];
+        const dhWarnings = endsDh ? [createEditMessage('dhEnds')] : [];
         return finishEdit(lineup, next, context, describeChanges(lineup, next, context.roster), [...draft.warnings, ...dhWarnings]);
     };
 }

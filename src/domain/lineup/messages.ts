@@ -81,7 +81,7 @@ interface EditMessageParams {
     inningCompleted: { inning: number };
     dhPlayerBenched: PlayerParams & { order: number };
     pitcherBats: PlayerParams & { order: number };
-    dhEnds: { battingOrder: string };
+    dhEnds: NoParams;
     dhDuringGame: NoParams;
     twoWayDuringGame: NoParams;
     reorderDuringGame: NoParams;

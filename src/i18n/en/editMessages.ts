@@ -22,7 +22,7 @@ export const editMessages = {
     inningCompleted: 'Inning {{inning}} has been played and can’t be changed.',
     dhPlayerBenched: 'The pitcher will bat in slot {{order}}, and {{player}} goes to the bench.',
     pitcherBats: '{{player}} will bat in slot {{order}} as the pitcher.',
-    dhEnds: 'This ends the DH for the rest of the game. The order becomes:\n\n{{battingOrder}}',
+    dhEnds: 'This ends the DH for the rest of the game.',
     dhDuringGame: 'The rules don’t allow adding a DH once the game has started.',
     twoWayDuringGame: 'The rules allow only the starting pitcher to be the DH too, from the start of the game.',
     reorderDuringGame: 'The rules fix the batting order once the game has started.',

@@ -74,10 +74,11 @@ export const gameDay = {
         undoStep: 'Take back',
         confirm: 'Confirm',
     },
+    dhEnds: { title: 'End the DH?', departure: '{{player}} leaves the game.', confirm: 'End the DH' },
     log: {
         title: 'Substitution log',
         short: 'Log',
         beforeGame: 'Before the game',
-        empty: 'No substitutions yet. Press and hold a player to make one.',
+        empty: 'No substitutions yet. Drop a bench player on a fielder to make one.',
     },
 };

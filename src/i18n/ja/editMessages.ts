@@ -22,7 +22,7 @@ export const editMessages: typeof enEditMessages = {
     inningCompleted: '{{inning}}回は終了しているため変更できません。',
     dhPlayerBenched: '投手が{{order}}番に入り、{{player}}は控えに戻ります。',
     pitcherBats: '{{player}}が投手として{{order}}番に入ります。',
-    dhEnds: 'この交代でDHは解除されます。打順は次のようになります。\n\n{{battingOrder}}',
+    dhEnds: 'この交代でDHは解除されます。',
     dhDuringGame: '規則では、試合開始後にDHを使い始めることはできません。',
     twoWayDuringGame: '規則では、DHを兼任できるのは試合開始時の先発投手だけです。',
     reorderDuringGame: '規則では、試合開始後に打順は変更できません。',

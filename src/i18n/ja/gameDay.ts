@@ -76,10 +76,11 @@ export const gameDay: typeof enGameDay = {
         undoStep: '1つ戻す',
         confirm: '確定',
     },
+    dhEnds: { title: 'DHを解除しますか？', departure: '{{player}}は試合から退きます。', confirm: 'DHを解除' },
     log: {
         title: '交代の記録',
         short: '記録',
         beforeGame: '試合前',
-        empty: 'まだ交代はありません。選手を長押しすると交代できます。',
+        empty: 'まだ交代はありません。控え選手を守備位置にドラッグすると交代できます。',
     },
 };
