@@ -1,6 +1,6 @@
+import type { Camera, Photo } from '../../src/services/cameraTypes';
 import { chooseBrowserFile } from './filePicker';
 import { drawSamplePhoto } from './samplePhoto';
-import type { Camera, Photo } from '../../src/services/cameraTypes';
 
 // `?camera=denied` and `?camera=cancelled` show those states.
 const forcedResult = new URLSearchParams(location.search).get('camera');

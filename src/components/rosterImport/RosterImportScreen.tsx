@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { selectTeams, useAppSelector } from '../../state';
 import { ReviewScreen } from './ReviewScreen';
 import { SourceScreen } from './SourceScreen';
 import type { RosterSource } from './useRosterSources';
-import { selectTeams, useAppSelector } from '../../state';
 
 /** The two steps share one route, so a roster never passes through route parameters or the store before it is imported. */
 export function RosterImportScreen(): ReactElement {

@@ -1,5 +1,5 @@
 import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 
 // jschardet tests each candidate encoding with the global decoder, and Expo's supports only UTF-8.
 Object.assign(globalThis, { TextDecoder });
@@ -17,6 +17,10 @@ const DECODER_LABELS: Record<string, string> = {
 
 /** Returns null when `bytes` is not text. */
 export function decodeText(bytes: Uint8Array): string | null {
-    const { encoding } = detect(bytes, { detectEncodings: Object.keys(DECODER_LABELS) });
+    // By default only the first 200,000 bytes count, and the first non-ASCII name can come later.
+    const { encoding } = chardet.detect(bytes, {
+        includeEncodings: Object.keys(DECODER_LABELS),
+        maxBytes: Number.MAX_SAFE_INTEGER,
+    });
     return encoding && legacyHookDecode(bytes, DECODER_LABELS[encoding.toLowerCase()]);
 }
