@@ -46,9 +46,12 @@ export const LineupCard = memo(function LineupCard({ lineup, now, onOpenMenu }: 
                     <Text variant="titleMedium" numberOfLines={2}>
                         {title}
                     </Text>
-                    <Text variant="bodySmall" numberOfLines={3} style={mutedText}>
-                        {date ? `${matchup} · ${date}` : matchup}
-                    </Text>
+                    <View style={styles.game}>
+                        <Text variant="bodySmall" numberOfLines={2} style={[styles.matchup, mutedText]}>
+                            {matchup}
+                        </Text>
+                        {date && <Text variant="bodySmall">{date}</Text>}
+                    </View>
                     <View style={styles.status}>
                         <StatusBadge {...getLineupStatus(lineup, t)} />
                         {lineup.dhMode && <StatusBadge label="DH" tone="neutral" />}
@@ -74,5 +77,7 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.md,
     },
     texts: { flex: 1 },
+    game: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    matchup: { flexShrink: 1 },
     status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2, marginTop: SPACING.xs },
 });

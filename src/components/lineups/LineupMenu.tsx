@@ -58,7 +58,7 @@ export function LineupMenu({ lineup, onEditDetails, onDismiss }: LineupMenuProps
             onDismiss={onDismiss}
             actions={[
                 {
-                    icon: 'baseball-diamond-outline',
+                    icon: 'clipboard-list-outline',
                     label: t('lineups.menu.open'),
                     onPress: () => router.navigate(`/lineup/${id}`),
                 },

@@ -49,7 +49,7 @@ export function LineupsScreen(): ReactElement {
                 </>
             ) : (
                 <EmptyState
-                    icon="baseball-diamond-outline"
+                    icon="baseball"
                     title={team ? t('lineups.emptyTeam', { team: team.name }) : t('lineups.empty.title')}
                     message={t('lineups.empty.message')}
                 >

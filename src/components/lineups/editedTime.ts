@@ -1,12 +1,12 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../../domain/records';
 import { formatDate } from '../../i18n/dates';
 
 const MINUTES_PER_HOUR = 60;
+const DAYS_PER_YEAR = 365;
 
 /** An `updatedAt` later than `now` reads as "just now". */
 export function formatEditedTime(updatedAt: string, now: number, t: TFunction, language: Language): string {
@@ -25,6 +25,6 @@ export function formatEditedTime(updatedAt: string, now: number, t: TFunction, l
         return t('lineups.edited.yesterday');
     }
     return t('lineups.edited.date', {
-        date: formatDate(updatedAt, isSameYear(now, updatedAt) ? 'monthDay' : 'fullDate', language),
+        date: formatDate(updatedAt, dayCount < DAYS_PER_YEAR ? 'monthDay' : 'fullDate', language),
     });
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -14,8 +14,14 @@ interface SearchFieldProps {
 export function SearchField({ value, onChange }: SearchFieldProps): ReactElement {
     const { t } = useTranslation();
     const { colors, typefaces } = useAppTheme();
+    const [isFocused, setIsFocused] = useState(false);
     return (
-        <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+        <View
+            style={[
+                styles.field,
+                { backgroundColor: colors.surface, borderColor: isFocused ? colors.primary : colors.outlineVariant },
+            ]}
+        >
             <Icon name="magnify" color={colors.onSurfaceVariant} />
             <TextInput
                 role="searchbox"
@@ -25,6 +31,8 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactElement
                 cursorColor={colors.primary}
                 value={value}
                 onChangeText={onChange}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => setIsFocused(false)}
                 autoCapitalize="none"
                 spellCheck={false}
                 returnKeyType="search"
@@ -46,5 +54,13 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.pill,
         borderWidth: 1,
     },
-    input: { flex: 1, minWidth: 0, minHeight: 46, paddingHorizontal: SPACING.sm, fontSize: 16 },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 46,
+        paddingHorizontal: SPACING.sm,
+        fontSize: 16,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
 });

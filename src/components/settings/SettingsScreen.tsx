@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { formatPosition, STANDARD_POSITIONS } from '../../domain/positions';
+import { formatPosition, INFIELD_POSITIONS } from '../../domain/positions';
 import { settingsSchema } from '../../domain/records';
 import { LABEL_STYLES, useLabelStyle } from '../../hooks/useLabelStyle';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -62,7 +62,7 @@ export function SettingsScreen(): ReactElement {
                         <Divider />
                         <SegmentedSetting
                             label={t('settings.labelStyle')}
-                            description={STANDARD_POSITIONS.map((position) => formatPosition(position, labelStyle)).join(' · ')}
+                            description={INFIELD_POSITIONS.map((position) => formatPosition(position, labelStyle)).join(' · ')}
                             options={labelStyles.map((value) => ({ value, label: t(`settings.labelStyles.${value}`) }))}
                             value={labelStyle}
                             onChange={(value) => dispatch(updateSettings({ labelStyle: value }))}

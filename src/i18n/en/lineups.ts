@@ -33,7 +33,7 @@ export const lineups = {
     },
     form: {
         title: 'Title',
-        titlePlaceholder: 'Spring opener',
+        titlePlaceholder: 'e.g. Spring opener',
         gameDate: 'Game date',
         noDate: 'No date',
         clearDate: 'Clear date',

@@ -2,9 +2,9 @@ import type { lineups as english } from '../en/lineups';
 
 export const lineups: typeof english = {
     new: '新しいオーダー',
-    importByCode: 'コードで受け取る',
+    importByCode: 'コード入力',
     export: 'エクスポート',
-    empty: { title: 'オーダーがまだありません', message: '選手を守備位置に並べて、打順を決めましょう。', addPlayers: '選手を登録' },
+    empty: { title: 'オーダーがまだありません', message: '守備位置と打順を決めましょう。', addPlayers: '選手を登録' },
     emptyTeam: '{{team}}のオーダーはまだありません',
     status: {
         ready: '準備完了',
@@ -31,7 +31,7 @@ export const lineups: typeof english = {
     },
     form: {
         title: 'タイトル',
-        titlePlaceholder: '春季大会 1回戦',
+        titlePlaceholder: '例：春季大会 1回戦',
         gameDate: '試合日',
         noDate: '未定',
         clearDate: '試合日を消去',

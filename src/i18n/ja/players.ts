@@ -5,7 +5,7 @@ export const players: typeof english = {
     bulkImport: '一括取り込み',
     search: '名前・背番号で検索',
     clearSearch: '検索をクリア',
-    empty: { title: '選手がまだいません', message: '1人ずつ追加するか、ファイル・テキスト・写真から名簿をまとめて取り込めます。' },
+    empty: { title: '選手がまだいません', message: 'ファイル・テキスト・写真から、名簿をまとめて取り込むこともできます。' },
     emptyTeam: '{{team}}には選手がまだいません',
     noMatch: {
         title: '該当する選手がいません',
@@ -25,7 +25,7 @@ export const players: typeof english = {
         throws: '利き腕',
         hands: { none: '未設定', R: '右', L: '左', S: '両' },
         nameReading: 'ふりがな',
-        saveAndAdd: '保存して次の選手へ',
+        saveAndAdd: '保存して次へ',
         added: '{{name}}を追加しました',
     },
     delete: {

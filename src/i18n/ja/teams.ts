@@ -5,7 +5,7 @@ export const teams: typeof english = {
     team: 'チーム',
     teams: 'チーム',
     allTeams: '全チーム',
-    noTeams: '選手名簿、オーダー、ルールはチームごとに管理します。',
+    noTeams: '名簿とオーダーはチームごとに管理します。',
     lineupCount_one: 'オーダー{{count}}件',
     lineupCount_other: 'オーダー{{count}}件',
     nameTaken: '同じ名前のチームがあります',
@@ -13,7 +13,7 @@ export const teams: typeof english = {
         edit: '名前・設定を変更',
         rules: '出場ルール',
         season: 'シーズン集計',
-        move: '全選手を別のチームへ移動',
+        move: '全選手を移動…',
         delete: 'チームを削除',
     },
     form: {
