@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import type { Resolution } from '../../domain/share';
-import { SPACING } from '../../styles/metrics';
+import { COMPACT_FONT_SCALE, SPACING } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
 import { CardRow, ListRow, SectionHeader, SegmentedControl, StatusBadge, TagDot } from '../common';
 import type { PreviewRow } from './previewRows';
 
@@ -14,9 +16,13 @@ interface PreviewRecordRowProps {
 
 export function PreviewRecordRow({ row, onResolve }: PreviewRecordRowProps): ReactElement {
     const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     const { id, kind, isFirst, isLast, resolution } = row;
-    const { title, lines, tagColor } = row.getText();
-    const trailing = resolution ? (
+    const { title, description, outcome, version, tagColor } = row.getText();
+    // Players are many and have short names, so their choice sits beside the name.
+    const isChoiceBelow = kind === 'lineups' || kind === 'teams' || fontScale > COMPACT_FONT_SCALE;
+    const choice = resolution && (
         <SegmentedControl<Resolution>
             label={title}
             options={[
@@ -25,11 +31,19 @@ export function PreviewRecordRow({ row, onResolve }: PreviewRecordRowProps): Rea
             ]}
             value={resolution}
             onChange={(value) => onResolve(id, value)}
-            style={styles.choice}
+            style={!isChoiceBelow && styles.inlineChoice}
         />
-    ) : (
-        <StatusBadge tone="success" label={t('share.preview.new')} />
     );
+
+    function renderTrailing(): ReactElement | null {
+        if (resolution === null) {
+            return <StatusBadge tone="success" label={t('share.preview.new')} />;
+        }
+        if (version) {
+            return <StatusBadge tone={version === 'same' ? 'neutral' : 'warning'} label={t(`share.preview.versions.${version}`)} />;
+        }
+        return isChoiceBelow ? null : choice;
+    }
 
     return (
         <>
@@ -37,11 +51,17 @@ export function PreviewRecordRow({ row, onResolve }: PreviewRecordRowProps): Rea
             <CardRow isFirst={isFirst} isLast={isLast}>
                 <ListRow
                     title={title}
-                    description={lines.filter(Boolean).join('\n')}
+                    description={description}
                     leading={tagColor && <TagDot color={tagColor} />}
-                    trailing={trailing}
+                    trailing={renderTrailing()}
                     style={styles.row}
                 />
+                {choice && isChoiceBelow && <View style={styles.below}>{choice}</View>}
+                {outcome ? (
+                    <Text variant="bodySmall" style={[styles.below, { color: colors.onSurfaceVariant }]}>
+                        {outcome}
+                    </Text>
+                ) : null}
             </CardRow>
         </>
     );
@@ -50,5 +70,6 @@ export function PreviewRecordRow({ row, onResolve }: PreviewRecordRowProps): Rea
 const styles = StyleSheet.create({
     header: { marginTop: SPACING.sm },
     row: { gap: SPACING.sm },
-    choice: { width: 164 },
+    inlineChoice: { width: 168 },
+    below: { paddingBottom: SPACING.sm + 2 },
 });

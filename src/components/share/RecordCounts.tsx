@@ -26,7 +26,7 @@ export function RecordCounts({ records }: { records: SharePayload }): ReactEleme
                         {records[kind].length}
                     </Numeral>
                     <Text variant="bodySmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={{ color: colors.onSurfaceVariant }}>
-                        {t(`share.kinds.${kind}`)}
+                        {t(`share.kinds.${kind}`, { count: records[kind].length })}
                     </Text>
                 </View>
             ))}

@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import type { Language, Lineup, Player, TagColor } from '../../domain/records';
-import type { ImportItem, ImportPlan, Resolution } from '../../domain/share';
+import type { Language, Player, TagColor } from '../../domain/records';
+import type { ImportItem, ImportPlan, LineupVersion, Resolution } from '../../domain/share';
 import { formatLineupSummary } from '../../i18n/lineupSummary';
 import { RECORD_KINDS, type RecordKind } from './format';
 
-export interface RecordText {
+interface RecordText {
     title: string;
-    /** Empty lines are not shown. */
-    lines: string[];
+    description?: string;
+    /** What the chosen resolution does, or the empty string when that is obvious. */
+    outcome: string;
+    version?: LineupVersion;
     tagColor?: TagColor;
 }
 
@@ -55,34 +57,28 @@ export function createPreviewRows(t: TFunction, language: Language, plan: Import
         return number === '' ? t('share.preview.localNoNumber') : t('share.preview.localNumber', { number });
     }
 
-    function formatVersion(lineup: Lineup): string {
-        const version = plan.lineupVersions.get(lineup);
-        return version ? t(`share.preview.versions.${version}`) : '';
-    }
-
     const rowsByKind: Record<RecordKind, PreviewRow[]> = {
         lineups: createRows('lineups', plan.lineups, ({ record, addedRecord }) => ({
             title: record.title,
-            lines: [
-                formatLineupSummary(t, language, teamNames.get(record.teamId) ?? '', record),
-                formatVersion(record),
-                formatNewName(record.title, addedRecord?.title),
-            ],
+            description: formatLineupSummary(t, language, teamNames.get(record.teamId) ?? '', record),
+            outcome: formatNewName(record.title, addedRecord?.title),
+            version: plan.lineupVersions.get(record),
         })),
         teams: createRows('teams', plan.teams, ({ record, addedRecord }) => ({
             title: record.name,
-            lines: [addedRecord ? formatNewName(record.name, addedRecord.name) : t('share.preview.joinsTeam')],
+            outcome: addedRecord ? formatNewName(record.name, addedRecord.name) : t('share.preview.joinsTeam'),
         })),
         players: createRows('players', plan.players, (item) => {
             const { name, jerseyNumber, teamId } = item.record;
             return {
                 title: jerseyNumber === '' ? name : `#${jerseyNumber} ${name}`,
-                lines: [teamNames.get(teamId) ?? '', formatNumberDifference(item), formatNewName(name, item.addedRecord?.name)],
+                description: [teamNames.size > 1 && teamNames.get(teamId), formatNumberDifference(item)].filter(Boolean).join('\n'),
+                outcome: formatNewName(name, item.addedRecord?.name),
             };
         }),
         tags: createRows('tags', plan.tags, ({ record, addedRecord }) => ({
             title: record.name,
-            lines: [formatNewName(record.name, addedRecord?.name)],
+            outcome: formatNewName(record.name, addedRecord?.name),
             tagColor: record.color,
         })),
     };

@@ -1,7 +1,16 @@
 import type { share as english } from '../en/share';
 
 export const share: typeof english = {
-    kinds: { lineups: 'オーダー', teams: 'チーム', players: '選手', tags: 'タグ' },
+    kinds: {
+        lineups: 'オーダー',
+        lineups_one: 'オーダー',
+        teams: 'チーム',
+        teams_one: 'チーム',
+        players: '選手',
+        players_one: '選手',
+        tags: 'タグ',
+        tags_one: 'タグ',
+    },
     export: {
         title: 'エクスポート',
         newExport: '新しく送る',
@@ -59,10 +68,10 @@ export const share: typeof english = {
         keepBoth: '両方残す',
         new: '新規',
         addedAs: '「{{name}}」として追加',
-        joinsTeam: '新しい分は今のチームに追加',
-        localNumber: 'この端末では#{{number}}',
-        localNoNumber: 'この端末では背番号なし',
-        versions: { same: '同じ内容です', older: 'この端末の方が新しい内容です', different: '内容が異なります' },
+        joinsTeam: '新しい選手とオーダーは今あるチームに入ります。',
+        localNumber: '登録済みは#{{number}}',
+        localNoNumber: '登録済みは背番号なし',
+        versions: { same: '同じ内容', older: '古い内容', different: '違いあり' },
         action: '取り込む',
         adds: '{{items}}を追加します',
         nothingNew: '新しく追加するデータはありません。',

@@ -1,6 +1,6 @@
 import { countPayloadBytes, createExportPayload, extractCodeDigits, MAX_BACKUP_BYTES, serializeBackup, summarizePayload } from '..';
-import { buildRecords, NO_RECORDS } from './helpers';
 import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../../test/builders';
+import { buildRecords, NO_RECORDS } from './helpers';
 
 const DOCKERS = buildTeam({ id: 'team-2', name: 'Dockers' });
 const DOCKER = buildPlayer({ id: 'docker', teamId: 'team-2', name: 'Kai Ito', tagIds: ['tag-2'] });

@@ -1,8 +1,8 @@
 import { planImport, resolveAllConflicts, type SharePayload } from '..';
-import { buildRecords, importPayload, mergeRecords, NO_RECORDS } from './helpers';
 import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../../test/builders';
 import { getBatterIds } from '../../lineup';
 import type { Lineup, Player } from '../../records';
+import { buildRecords, importPayload, mergeRecords, NO_RECORDS } from './helpers';
 
 const LATER = '2027-04-08T09:00:00.000Z';
 /** The receiving device after its first import of `buildRecords()`. */

@@ -4,10 +4,10 @@ import path from 'node:path';
 import iconv from 'iconv-lite';
 
 import { createEnvelope, parseEnvelope, type SharePayload } from '..';
-import { parseBackup } from '../parseBackup';
-import { buildRecords } from './helpers';
 import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag } from '../../../../test/builders';
 import { FORMAT_VERSION } from '../../records';
+import { parseBackup } from '../parseBackup';
+import { buildRecords } from './helpers';
 
 // The fixture is a file that the app saved in format 1. Never regenerate it.
 const FIXTURE_TEXT = readFileSync(path.join(__dirname, '../../../../test/fixtures/format-1/backup.json'), 'utf8');
