@@ -3,7 +3,7 @@ import type { RosterPosition } from '../src/domain/positions';
 import { TEAM_DEFAULTS, type Lineup, type RotationRules } from '../src/domain/records';
 import { buildInningGrid, type InningCell } from '../src/domain/rotation/inningGrid';
 import { saveFilledInnings } from '../src/domain/rotation/planEdits';
-import { planInningsSync, type PlanRequest } from '../src/domain/rotation/planner';
+import { planInnings, type PlanRequest } from '../src/domain/rotation/planner';
 import { buildFullLineup, buildRoster } from './builders';
 
 interface PlanOptions {
@@ -35,6 +35,16 @@ export function getColumn(lineup: Lineup, inning: number): InningCell[] {
 /** Returns the cells of `playerId`, in inning order. */
 export function getCells(lineup: Lineup, playerId: string): InningCell[] {
     return buildInningGrid(lineup).rows.flatMap((row) => (row.playerId === playerId ? row.cells : []));
+}
+
+/** Runs `planInnings` to its end without pausing. */
+export function planInningsSync(request: PlanRequest): Lineup {
+    const search = planInnings(request);
+    let step = search.next();
+    while (!step.done) {
+        step = search.next();
+    }
+    return step.value;
 }
 
 /** Returns an edit that plans the lineup as the "Fill innings" button does. */

@@ -3,7 +3,7 @@
 import { readFileSync } from 'node:fs';
 
 import { buildInningGrid, isFieldingCell } from '../../src/domain/rotation/inningGrid';
-import { planInningsSync } from '../../src/domain/rotation/planner';
+import { planInningsSync } from '../../test/rotationPlans';
 import { convertScenario, type RotationScenario } from './rotationScenario';
 
 const scenarios: RotationScenario[] = JSON.parse(readFileSync(process.argv[2], 'utf8'));

@@ -110,6 +110,12 @@ export const scenes: Scene[] = [
         getRecords: editLineup([...THIRD_INNING_EDITS, setAttendance({ playerId: 'hawks-2', isPresent: false })]),
         act: openInnings,
     },
+    {
+        name: 'innings-scrolled',
+        path: PATH,
+        getRecords: editLineup([setInningCount(9), ...THIRD_INNING_EDITS, startNextInning(), startNextInning()]),
+        act: openInnings,
+    },
     { name: 'innings-finished', path: PATH, getRecords: editLineup(FINISHED_EDITS), act: openInnings },
     {
         name: 'innings-cell',

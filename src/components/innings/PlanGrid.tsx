@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -61,7 +61,7 @@ export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
     const { grid, rows, review, isFinished } = view;
     const window = useWindowDimensions();
     const [size, handleLayout] = useLayoutSize();
-    const layout = getGridLayout(size?.width ?? window.width, grid.inningCount);
+    const layout = getGridLayout(size?.width ?? window.width, grid.inningCount, window.fontScale);
     const scrollOffset = useSharedValue(0);
     const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
     const violationKeys = new Set(review.violations.map(({ playerId, inning }) => `${playerId}/${inning}`));
@@ -69,8 +69,11 @@ export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
 
     // During a game, the inning in progress is the second visible column.
     const cellScroller = useRef<Animated.ScrollView>(null);
-    const initialOffset = isFinished ? 0 : Math.max(grid.currentInning - 2, 0) * layout.cellWidth;
-    useEffect(() => cellScroller.current?.scrollTo({ x: initialOffset, animated: false }), [initialOffset]);
+    const currentInningOffset = isFinished ? 0 : Math.max(grid.currentInning - 2, 0) * layout.cellWidth;
+    const scrollToCurrentInning = useCallback(() => {
+        cellScroller.current?.scrollTo({ x: currentInningOffset, animated: false });
+    }, [currentInningOffset]);
+    useEffect(scrollToCurrentInning, [scrollToCurrentInning]);
 
     return (
         <Card style={styles.card}>
@@ -92,6 +95,7 @@ export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
                     horizontal
                     bounces={false}
                     onScroll={handleScroll}
+                    onContentSizeChange={scrollToCurrentInning}
                     scrollEventThrottle={16}
                     style={styles.cells}
                 >

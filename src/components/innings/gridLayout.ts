@@ -1,4 +1,4 @@
-import { MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../styles/metrics';
 
 export const ROW_HEIGHT = MIN_TOUCH_SIZE;
 export const TOTAL_COLUMN_WIDTH = 30;
@@ -15,9 +15,10 @@ export interface GridLayout {
 }
 
 /** When the innings do not all fit, the last visible one is cut in half, which shows that the grid scrolls. */
-export function getGridLayout(gridWidth: number, inningCount: number): GridLayout {
+export function getGridLayout(gridWidth: number, inningCount: number, fontScale: number): GridLayout {
     const spareWidth = gridWidth - TOTAL_COLUMN_WIDTH - Math.min(inningCount, UNSCROLLED_INNING_COUNT) * MIN_TOUCH_SIZE;
-    const nameWidth = Math.min(Math.max(spareWidth, MIN_NAME_WIDTH), MAX_NAME_WIDTH);
+    const minNameWidth = MIN_NAME_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+    const nameWidth = Math.min(Math.max(spareWidth, minNameWidth), MAX_NAME_WIDTH);
     const inningsWidth = gridWidth - TOTAL_COLUMN_WIDTH - nameWidth;
     const maxColumnCount = inningsWidth / MIN_CELL_WIDTH;
     const visibleColumnCount = inningCount <= maxColumnCount ? inningCount : Math.floor(maxColumnCount - 0.5) + 0.5;

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { getPlayerLabel } from '../../domain/lineup';
 import type { PlanView } from './planView';
 
-export interface Problem {
+interface Problem {
     inning: number;
     /** Names the player or the position. */
     text: string;

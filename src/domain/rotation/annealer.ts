@@ -1,7 +1,7 @@
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
-export interface RowScore {
+interface RowScore {
     /** The weighted count of violated constraints within the row. */
     penalty: number;
     /** Ranks tables of equal penalty. */

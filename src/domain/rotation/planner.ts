@@ -156,13 +156,3 @@ export function* planInnings(request: PlanRequest): Generator<number, Lineup> {
     const { rows } = yield* searchTable(buildSearchProblem(request, grid, random), random);
     return storeCells(lineup, grid, rows);
 }
-
-/** Runs `planInnings` to its end without pausing. */
-export function planInningsSync(request: PlanRequest): Lineup {
-    const search = planInnings(request);
-    let step = search.next();
-    while (!step.done) {
-        step = search.next();
-    }
-    return step.value;
-}

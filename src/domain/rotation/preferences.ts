@@ -13,7 +13,7 @@ const BENCH_SPREAD_COST = 5;
 /** Per bench inning of the player who sat most this season. It outweighs a position, and `BENCH_SPREAD_COST` outweighs it. */
 const SEASON_BENCH_COST = 8;
 
-export interface PlayerPreferences {
+interface PlayerPreferences {
     /** The first position is the primary one. */
     positions: readonly RosterPosition[];
     /** From 0 for the player who sat least this season to 1 for the player who sat most. */

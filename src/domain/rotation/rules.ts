@@ -49,10 +49,10 @@ function findPitchingAndCatching({ pitching, catching }: PlayerInnings): InningS
     return (pitching & getInningsFromFirst(catching)) | (catching & getInningsFromFirst(pitching));
 }
 
-export interface PlayerRule {
+interface PlayerRule {
     name: Exclude<keyof RotationRules, 'benchOrder'>;
     findViolations: (innings: PlayerInnings, rules: RotationRules) => InningSet;
-    /** The rule protects a pitcher's arm: it applies only to a player who pitches, and the planner gives it up last. */
+    /** The rule protects a pitcher's arm: it applies only to a player who pitches, and the planner weighs it more. */
     isPitchingRule: boolean;
     /** A violation is certain only once every earlier inning is planned. */
     needsEarlierInnings: boolean;

@@ -7,7 +7,7 @@ export type InningTotals = Record<SeasonCategory, number>;
 export const SEASON_CATEGORIES: readonly SeasonCategory[] = ['pitcher', 'catcher', 'infield', 'outfield', 'bench'];
 export const EMPTY_TOTALS: Readonly<InningTotals> = { pitcher: 0, catcher: 0, infield: 0, outfield: 0, bench: 0 };
 
-export interface SeasonTotals {
+interface SeasonTotals {
     /** The games with at least one completed inning. */
     gameCount: number;
     inningCount: number;

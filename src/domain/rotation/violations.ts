@@ -5,7 +5,7 @@ import { getInningsThrough, listInnings, type InningSet } from './inningSet';
 import { summarizeInnings } from './playerInnings';
 import { findEarlyBench, getBlockedPositions, getEnabledPlayerRules } from './rules';
 
-export interface Violation {
+interface Violation {
     rule: keyof RotationRules | 'blockedPosition';
     playerId: string;
     inning: number;

@@ -1,11 +1,11 @@
 import { buildLineup, buildRoster } from '../../../../test/builders';
 import { applyEdits, buildEditContext } from '../../../../test/lineupEditing';
-import { buildPlanRequest, fillInnings, getCells, getColumn } from '../../../../test/rotationPlans';
+import { buildPlanRequest, fillInnings, getCells, getColumn, planInningsSync } from '../../../../test/rotationPlans';
 import { getBatterIds, movePlayer, setAttendance, setFormat, setPositionVacant, startGame, startNextInning } from '../../lineup';
 import { MAX_INNING, type Lineup } from '../../records';
 import { buildInningGrid, isFieldingCell } from '../inningGrid';
 import { setAvailability, setPlanCell } from '../planEdits';
-import { planInnings, planInningsSync, type PlanRequest } from '../planner';
+import { planInnings, type PlanRequest } from '../planner';
 import { reviewPlan } from '../violations';
 
 const SEEDS = [1, 2, 3, 4, 5];

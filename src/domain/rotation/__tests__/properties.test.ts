@@ -2,14 +2,14 @@ import fc from 'fast-check';
 
 import { createLineupEditArbitrary } from '../../../../test/arbitraries/lineupEdits';
 import { buildEditContext } from '../../../../test/lineupEditing';
-import { buildPlanRequest, fillInnings } from '../../../../test/rotationPlans';
+import { buildPlanRequest, fillInnings, planInningsSync } from '../../../../test/rotationPlans';
 import { findInvariantViolations, startGame, startNextInning, type LineupEdit } from '../../lineup';
 import { FIELDING_POSITIONS, STANDARD_POSITIONS } from '../../positions';
 import { lineupSchema, type Lineup } from '../../records';
 import { buildInningGrid, isFieldingCell } from '../inningGrid';
 import { createInningSet } from '../inningSet';
 import { setAvailability, setCellLock, setInningCount, setPlanCell } from '../planEdits';
-import { planInningsSync, type PlanRequest } from '../planner';
+import type { PlanRequest } from '../planner';
 import { findEarlyBench, getBlockedPositions } from '../rules';
 
 const SEED = 20270410;

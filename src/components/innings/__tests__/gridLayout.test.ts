@@ -1,0 +1,18 @@
+import { getGridLayout, TOTAL_COLUMN_WIDTH } from '../gridLayout';
+
+function countVisibleInnings(gridWidth: number, inningCount: number) {
+    const { nameWidth, cellWidth } = getGridLayout(gridWidth, inningCount, 1);
+    return (gridWidth - nameWidth - TOTAL_COLUMN_WIDTH) / cellWidth;
+}
+
+it('fits six innings on a 360-point phone', () => {
+    expect(countVisibleInnings(342, 6)).toBe(6);
+});
+
+it('cuts the last visible inning in half when more follow', () => {
+    expect(countVisibleInnings(342, 9)).toBeCloseTo(5.5);
+});
+
+it('fits nine innings on a tablet', () => {
+    expect(countVisibleInnings(742, 9)).toBeCloseTo(9);
+});
