@@ -69,7 +69,9 @@ function refuseChange({ lineup }: Draft, change: LineupChange, context: EditCont
         // The non-batting pitcher gets to bat by entering a slot, not by taking the DH position.
         const isValidPosition =
             getSpots(lineup).includes(change.position) && (change.order !== PITCHER_ORDER || change.position !== 'DH');
-        return slot.playerId !== null && isValidPosition ? null : refuseEdit('positionNotInLineup');
+        return slot.playerId !== null && isValidPosition
+            ? refuseUnavailablePlayer(lineup, context, slot.playerId)
+            : refuseEdit('positionNotInLineup');
     }
     const refusePlayer = isPitcherEnteringOrder(lineup, change) ? refuseUnavailablePlayer : refuseNonBenchPlayer;
     return refusePlayer(lineup, context, change.playerId);

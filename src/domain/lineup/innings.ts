@@ -2,7 +2,7 @@ import type { Position } from '../positions';
 import type { InningAssignments, Lineup, LineupSlot } from '../records';
 import { getSlotsWithPitcher, isSlotSkipped } from './alignment';
 
-export interface PositionChange {
+interface PositionChange {
     playerId: string;
     /** Null for a player who was absent in the previous inning. */
     from: Position | null;

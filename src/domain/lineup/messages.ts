@@ -99,7 +99,7 @@ type Translations<Params> = {
 };
 type ParamsArgument<Params> = Params extends NoParams ? [] : [params: Params];
 
-export type ChangeKey = keyof ChangeParams;
+type ChangeKey = keyof ChangeParams;
 export type EditMessageKey = keyof EditMessageParams;
 export type ChangeTranslations = Translations<ChangeParams>;
 export type EditMessageTranslations = Translations<EditMessageParams>;

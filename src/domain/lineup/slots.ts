@@ -27,7 +27,7 @@ export function clearPlayers(lineup: Lineup, predicate: (playerId: string) => bo
 }
 
 /** Prefers a slot that keeps no position for a later player. */
-export function findEmptySlot({ slots }: Lineup): LineupSlot | undefined {
+function findEmptySlot({ slots }: Lineup): LineupSlot | undefined {
     const emptySlots = slots.filter(({ playerId }) => playerId === null);
     return emptySlots.find(({ position }) => !isSpotPosition(position)) ?? emptySlots.at(0);
 }

@@ -8,6 +8,7 @@ import {
     makeChanges,
     movePlayer,
     reorderBatter,
+    setAttendance,
     startGame,
     startNextInning,
     substitutePlayer,
@@ -84,6 +85,14 @@ describe('substitutions', () => {
         expect(formatSlots(lineup)).toBe('13:LF 2:C 3:1B 4:2B 5:3B 6:SS 10:P 8:CF 9:RF');
         expect(lineup.substitutions.map(({ position }) => position)).toEqual(['P', 'LF']);
         expect(description).toEqual({ key: 'doubleSwitch', params: { summary: '#21 Diaz (LF), #12 Patel (P)' } });
+    });
+
+    it('refuses to move an absent player in a batch', () => {
+        const lineup = applyEdits(game, [setAttendance({ playerId: 'player-6', isPresent: false })]);
+
+        const result = makeChanges([{ type: 'move', order: 6, position: 'P' }])(lineup, context);
+
+        expect(result).toMatchObject({ reason: { key: 'playerAbsent' } });
     });
 
     it('logs both of two changes to one slot in a batch', () => {
