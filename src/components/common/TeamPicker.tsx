@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { Button } from './Button';
-import { Chip, ChipGroup } from './Chip';
-import { TextField } from './TextField';
 import { findByName } from '../../domain/players';
 import { MAX_NAME_LENGTH, teamSchema, type Team } from '../../domain/records';
 import { createTeam, selectTeams, useAppDispatch, useAppSelector, type AppThunk } from '../../state';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Button } from './Button';
+import { Chip, ChipGroup } from './Chip';
+import { TextField } from './TextField';
 
 const newTeamSchema = teamSchema.pick({ name: true });
 
