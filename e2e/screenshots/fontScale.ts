@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 interface Fiber {
+    type: unknown;
     return: Fiber | null;
     memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
@@ -11,7 +12,12 @@ export async function scaleFonts(page: Page, fontScale: number): Promise<void> {
         const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="ltr"], input, textarea')];
         const updates = elements.map((element) => {
             const fiber: Fiber | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-            const props = { ...fiber?.return?.return?.memoizedProps, ...fiber?.return?.memoizedProps };
+            // The `Text` is one of the components between this element and its parent element.
+            const props: NonNullable<Fiber['memoizedProps']> = {};
+            for (let ancestor = fiber?.return; ancestor && typeof ancestor.type !== 'string'; ancestor = ancestor.return) {
+                props.allowFontScaling ??= ancestor.memoizedProps?.allowFontScaling;
+                props.maxFontSizeMultiplier ??= ancestor.memoizedProps?.maxFontSizeMultiplier;
+            }
             const multiplier = props.allowFontScaling === false ? 1 : Math.min(scale, props.maxFontSizeMultiplier ?? scale);
             const { fontSize, lineHeight } = getComputedStyle(element);
             return { element, fontSize: parseFloat(fontSize) * multiplier, lineHeight: parseFloat(lineHeight) * multiplier };

@@ -48,6 +48,7 @@ export function Button({ label, onPress, variant = 'filled', icon, disabled, isL
 const styles = StyleSheet.create({
     button: {
         minHeight: 48,
+        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
