@@ -50,7 +50,7 @@ export function ShareCodeView({ share, now }: { share: ActiveShare; now: number 
 
     function sendCode(): void {
         const date = formatDate(expiresAt, 'dateTime', language);
-        fileSharing.shareText(t('share.code.message', { code, date })).catch(showActionFailure);
+        fileSharing.shareText(t('share.code.message', { code, date, button: t('lineups.importByCode') })).catch(showActionFailure);
     }
 
     return (

@@ -32,7 +32,7 @@ export const share = {
         copy: 'Copy',
         copied: 'Code copied',
         send: 'Send',
-        message: 'Nineup code: {{code}}\nOpen Nineup and tap “Import by code”. The code works until {{date}}.',
+        message: 'Nineup code: {{code}}\nOpen Nineup and tap “{{button}}”. The code works until {{date}}.',
         actionFailed: 'That did not work. Try again, or pass the code on yourself.',
         contents: 'In this export',
         notice: 'Anyone who enters this code can import these names and lineups until it expires.',
