@@ -66,12 +66,19 @@ function tapInInnings(getName: (context: SceneContext) => string): Scene['act'] 
     };
 }
 
-/** Speeds up the clock so that the search looks long, and stops the timers once its progress shows. */
+/** Speeds up the clock so that the search looks long, then drops the timer of its next batch, which has no delay argument. */
 const HOLD_PROGRESS_SCRIPT = `{
-    let time = Date.now();
-    Date.now = () => (time += 1);
+    const { now } = Date;
     const scheduleTimer = setTimeout;
-    window.setTimeout = (...args) => (Number(document.querySelector('[aria-valuenow]')?.ariaValueNow) > 30 ? 0 : scheduleTimer(...args));
+    let time = now();
+    Date.now = () => (time += 1);
+    window.setTimeout = (...args) => {
+        if (args.length > 1 || !(document.querySelector('[aria-valuenow]')?.ariaValueNow > 30)) {
+            return scheduleTimer(...args);
+        }
+        Date.now = now;
+        window.setTimeout = scheduleTimer;
+    };
 }`;
 
 async function showProgress(context: SceneContext): Promise<void> {
