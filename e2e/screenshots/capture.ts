@@ -5,10 +5,10 @@ import { parseArgs } from 'node:util';
 
 import { chromium, type Browser } from '@playwright/test';
 
-import type { Language } from '../../src/domain/records';
-import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../support/browser';
 import { scaleFonts } from './fontScale';
 import { loadScenes, openScene, type Scene } from './scene';
+import type { Language } from '../../src/domain/records';
+import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../support/browser';
 
 const VIEWPORTS = {
     small: { width: 360, height: 640 },

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { BRAND_COLORS } from '../../styles/colors';
-import { RADIUS, SPACING } from '../../styles/metrics';
+import { COMPACT_TEXT_PROPS, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
 export interface ButtonProps {
@@ -15,11 +15,22 @@ export interface ButtonProps {
     icon?: IconName;
     disabled?: boolean;
     isLoading?: boolean;
+    /** Keeps the label on one line, for a row of fixed height. */
+    isCompact?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
 /** Unlike Paper's button, the label wraps at large font sizes instead of being truncated. */
-export function Button({ label, onPress, variant = 'filled', icon, disabled, isLoading, style }: ButtonProps): ReactElement {
+export function Button({
+    label,
+    onPress,
+    variant = 'filled',
+    icon,
+    disabled,
+    isLoading,
+    isCompact,
+    style,
+}: ButtonProps): ReactElement {
     const { colors } = useAppTheme();
     const { color, ...containerColors } = {
         filled: { color: colors.onPrimary, backgroundColor: colors.primary },
@@ -38,7 +49,7 @@ export function Button({ label, onPress, variant = 'filled', icon, disabled, isL
             style={[styles.button, containerColors, style]}
         >
             {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} size={20} />}
-            <Text variant="labelLarge" style={[styles.label, { color }]}>
+            <Text {...(isCompact && COMPACT_TEXT_PROPS)} variant="labelLarge" style={[styles.label, { color }]}>
                 {label}
             </Text>
         </Touchable>

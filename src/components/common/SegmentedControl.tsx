@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Touchable } from './Touchable';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { COMPACT_TEXT_PROPS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
 interface SegmentedControlProps<Value> {
@@ -32,9 +32,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
                         <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
                             <Text
                                 variant="titleSmall"
-                                numberOfLines={1}
-                                adjustsFontSizeToFit
-                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                                {...COMPACT_TEXT_PROPS}
                                 style={{ color: isSelected ? colors.onSurface : colors.onSurfaceVariant }}
                             >
                                 {option.label}

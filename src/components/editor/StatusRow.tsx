@@ -93,13 +93,14 @@ function EmptyLineupStatus({ editor: { lineup, roster, applyEdit, setSheet } }: 
     return (
         <>
             <Button
+                isCompact
                 variant="accent"
                 icon="history"
                 label={t('editor.copyLastLineup')}
                 onPress={() => applyEdit(copyLastLineup(lastLineup))}
                 style={styles.button}
             />
-            <Button variant="outlined" icon="auto-fix" {...autoFill} style={styles.button} />
+            <Button isCompact variant="outlined" icon="auto-fix" {...autoFill} style={styles.button} />
         </>
     );
 }

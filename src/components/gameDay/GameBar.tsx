@@ -5,13 +5,11 @@ import { Text } from 'react-native-paper';
 
 import { getBatterIds } from '../../domain/lineup';
 import { BRAND_COLORS } from '../../styles/colors';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { COMPACT_TEXT_PROPS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Banner, IconButton, Touchable } from '../common';
 import type { EditorContext } from '../editor/editorContext';
 import { useGameControls } from './useGameControls';
-
-const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 /** Fills the banner's row while the lineup has no issues: "Start game", then the inning, then the result. */
 export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
@@ -42,7 +40,7 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
     }
     return (
         <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
-            <Text {...SINGLE_LINE_PROPS} variant="titleLarge" style={[styles.inning, { color: colors.onPrimaryContainer }]}>
+            <Text {...COMPACT_TEXT_PROPS} variant="titleLarge" style={[styles.inning, { color: colors.onPrimaryContainer }]}>
                 {t('gameDay.game.inning', { inning: game.inning })}
             </Text>
             <IconButton
@@ -52,12 +50,12 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
                 onPress={() => setSheet({ type: isStandardFormat ? 'changeMenu' : 'attendance' })}
             />
             <Touchable onPress={end.onPress} style={styles.button}>
-                <Text {...SINGLE_LINE_PROPS} variant="titleSmall" style={{ color: colors.onPrimaryContainer }}>
+                <Text {...COMPACT_TEXT_PROPS} variant="titleSmall" style={{ color: colors.onPrimaryContainer }}>
                     {end.label}
                 </Text>
             </Touchable>
             <Touchable onPress={nextInning.onPress} style={[styles.button, styles.mainButton]}>
-                <Text {...SINGLE_LINE_PROPS} variant="titleSmall" style={styles.mainLabel}>
+                <Text {...COMPACT_TEXT_PROPS} variant="titleSmall" style={styles.mainLabel}>
                     {nextInning.label}
                 </Text>
             </Touchable>

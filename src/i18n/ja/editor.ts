@@ -39,7 +39,7 @@ export const editor: typeof english = {
     autoFill: '自動で配置',
     copyLastLineup: '前回のオーダー',
     addPlayers: '選手を追加',
-    addPlayersSheet: { form: '1人ずつ入力', import: '一括登録', importDescription: 'ファイル・貼り付け・写真から' },
+    addPlayersSheet: { form: '1人ずつ入力', import: '一括取り込み', importDescription: 'ファイル・貼り付け・写真から' },
     bench: {
         title: '控え {{playerCount}}人',
         add: '追加',
