@@ -1,6 +1,6 @@
+import type { SeasonCategory } from '../domain/rotation/seasonTotals';
 import { BRAND_COLORS, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { useAppTheme } from './theme';
-import type { SeasonCategory } from '../domain/rotation/seasonTotals';
 
 /** `text` and `fill` color a cell of the inning grid; `bar` colors a segment of the season totals. */
 type InningColors = Record<SeasonCategory, { text: string; fill: string; bar: string }>;

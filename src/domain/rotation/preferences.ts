@@ -3,7 +3,7 @@ import type { InningCell } from './inningGrid';
 import { countInnings, type InningSet } from './inningSet';
 import type { PlayerInnings } from './playerInnings';
 
-// The costs that rank plans with equal violations. Only their ratios matter.
+// The costs that rank plans with equal violations. They are integers, so the search's running total stays exact.
 const SECONDARY_POSITION_COST = 1;
 const UNLISTED_POSITION_COST = 3;
 const UNLISTED_BATTERY_COST = 25;
@@ -42,11 +42,11 @@ export function createPreferenceCost(
         fieldingPositions.map((position) => [position, getPositionCost(position, positions)])
     );
     // Sitting costs as much as an unlisted position, so that listing few positions earns no extra time on the bench.
-    costByCell.set('sitting', UNLISTED_POSITION_COST + SEASON_BENCH_COST * seasonBenchRatio);
+    costByCell.set('sitting', UNLISTED_POSITION_COST + Math.round(SEASON_BENCH_COST * seasonBenchRatio));
 
     return (cells, { sitting, pitching, catching, inningCount }) => {
         const benchCount = countInnings(sitting);
-        let cost = (BENCH_SPREAD_COST * benchCount * benchCount * inningCount) / Math.max(presentInningCount, 1);
+        let cost = Math.round((BENCH_SPREAD_COST * benchCount * benchCount * inningCount) / Math.max(presentInningCount, 1));
         for (let index = 0; index < inningCount; index++) {
             cost += costByCell.get(cells[index]) ?? 0;
         }
