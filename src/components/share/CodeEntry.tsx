@@ -65,6 +65,7 @@ export function CodeEntry({ unknownCode, onSubmit }: CodeEntryProps): ReactEleme
                     inputMode="numeric"
                     autoComplete="off"
                     autoFocus
+                    caretHidden
                     style={styles.input}
                 />
             </View>
@@ -82,8 +83,16 @@ export function CodeEntry({ unknownCode, onSubmit }: CodeEntryProps): ReactEleme
 const styles = StyleSheet.create({
     heading: { textAlign: 'center', paddingTop: SPACING.sm },
     hint: { textAlign: 'center' },
-    // The input covers the tiles so that a long press offers Paste. iOS sends no touch to a view with an opacity below 0.01.
-    input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.015, fontSize: 1 },
+    // The input covers the tiles so that a long press offers Paste. With an opacity of 0, iOS would send it no touches.
+    input: {
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        color: 'transparent',
+        fontSize: 1,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
     notFound: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
     notFoundTexts: { flex: 1, gap: 2 },
 });

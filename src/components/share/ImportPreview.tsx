@@ -116,6 +116,8 @@ export function ImportPreview({ payload, onRefused }: ImportPreviewProps): React
     return (
         <>
             <FlashList
+                // With no conflict the list holds no control, and a keyboard could not scroll it.
+                tabIndex={0}
                 data={rows}
                 keyExtractor={({ id }) => id}
                 getItemType={({ resolution }) => (resolution ? 'conflict' : 'new')}
