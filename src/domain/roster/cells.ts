@@ -50,7 +50,7 @@ export function splitCells(text: string, delimiter: string, maxRowCount: number)
     if (!hasQuoteError) {
         return rows;
     }
-    // A stray quote, as in `"Big" Mike`, would merge the following lines into one cell, so each line is read on its own.
+    // An unbalanced quote, as in `"Big" Mike`, would merge the following lines into one cell, so each line is read on its own.
     return splitLines(csv, maxRowCount).flatMap((line) => {
         const parsedLine = parseRows(line, { delimiter, newline }, 1);
         return parsedLine.hasQuoteError ? [line.split(delimiter)] : parsedLine.rows;

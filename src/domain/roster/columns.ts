@@ -2,7 +2,7 @@ import { isHandPair } from './hands';
 import { HEADER_RANKS, isNameRole, matchHeader } from './headers';
 import { isPositionText, parsePositions } from './positionWords';
 import type { ColumnRole } from './types';
-import { hasLetter, isIndexSequence, isJapanese, isJerseyNumber, isKana, isMajority } from './values';
+import { hasKanji, hasLetter, isIndexSequence, isJapanese, isJerseyNumber, isKana, isMajority } from './values';
 
 /** The columns of a roster with no header row. */
 const DEFAULT_ROLES: ColumnRole[] = ['name', 'jerseyNumber', 'positions', 'tags'];
@@ -20,6 +20,9 @@ const EXCLUSIVE_ROLES: ColumnRole[][] = [
 /** Text with digits is a name only if a word comes first: "Ken Ota 2", but not "U12" or "6年". */
 const NAME = /^(?:\D+$|\p{L}{2})/u;
 const NOT_A_NAME = /[@#]|^(?:tb[ad]|n\/a|no\.? ?\d+|未定|なし)$/i;
+const HAND_LETTER = /^[RLS]$/;
+/** 右 and 左 are also RF and LF. */
+const JAPANESE_HANDS = /^[右左両](?:[/・][右左両])?$/;
 const CONTACT_DETAIL = /@|\d{3}\D?\d{3}|\d+[/.-]\d+[/.-]\d/;
 
 /** The non-empty values of a column. */
@@ -43,7 +46,11 @@ function isPositionColumn(column: Column = []): boolean {
     return isMajority(column, isPositionText) && column.some((value) => !/^[a-z右左]$/i.test(value));
 }
 
-/** Gives `role` to the first unassigned column that satisfies `predicate`, unless a column has that role. */
+function isHandColumn(column: Column): boolean {
+    return isMajority(column, (value) => HAND_LETTER.test(value));
+}
+
+/** Assigns `role` to the first unassigned column that satisfies `predicate`, unless a column has that role. */
 function assignRole(roles: ColumnRole[], columns: Column[], role: ColumnRole, predicate: (column: Column) => boolean): void {
     const index = columns.findIndex((column, columnIndex) => roles[columnIndex] === 'ignored' && predicate(column));
     if (index >= 0 && !roles.includes(role)) {
@@ -74,8 +81,8 @@ function rankHeaders(headers: string[], columns: Column[]): { role: ColumnRole; 
             // Japanese forms number their rows under "No."; elsewhere 1, 2, 3 can be jersey numbers.
             return { role: isJapaneseForm && !isJapanese(headers[index]) ? 'ignored' : match.role, rank: 0 };
         }
-        if (match.role === 'nameReading' && isMajority(column, (value) => isJapanese(value) && value.endsWith(')'))) {
-            // "氏名(ふりがな)" heads either the readings, or names with the reading in brackets.
+        if (match.role === 'nameReading' && isMajority(column, hasKanji)) {
+            // "氏名(ふりがな)" heads either the readings, or names together with their readings.
             return { role: 'name', rank: 0 };
         }
         // "Jersey" can head sizes, and an empty column must not displace a filled one.
@@ -128,11 +135,12 @@ function getDefaultRoles(columns: Column[]): ColumnRole[] | null {
         isNameColumn(names) &&
         (numbers.some(isJerseyNumber) || !numbers.some((value) => isName(value) || isPositionText(value))) &&
         ![numbers, tags].some((column) => isMajority(column, (value) => CONTACT_DETAIL.test(value) || isHandPair(value))) &&
+        !isHandColumn(tags) &&
         (!isPositionColumn(tags) || positions.some((value) => isPositionText(value)));
     return isDefaultOrder ? columns.map((_, index) => DEFAULT_ROLES[index - offset] ?? 'ignored') : null;
 }
 
-/** Gives `role` to the column at `columnIndex`, and ignores the columns that it replaces. */
+/** Assigns `role` to the column at `columnIndex`, and ignores the columns that it replaces. */
 export function changeColumnRole(roles: ColumnRole[], columnIndex: number, role: ColumnRole): ColumnRole[] {
     const isReplaced = (other: ColumnRole): boolean =>
         other === role
@@ -155,9 +163,15 @@ export function getRolesFromValues(rows: string[][]): ColumnRole[] {
     extendName(roles, columns);
     assignRole(roles, columns, 'jerseyNumber', (column) => numberColumns.includes(column) && column !== indexColumn);
     assignRole(roles, columns, 'batsThrows', (column) => isMajority(column, isHandPair));
-    // An unquoted "P, 1B" spreads over several columns.
+    assignRole(roles, columns, 'bats', isHandColumn);
+    assignRole(roles, columns, 'throws', isHandColumn);
+    // An unquoted "P, 1B" spans several columns.
     columns.forEach((column, index) => {
-        if (roles[index] === 'ignored' && isMajority(column, isPositionText) && !column.every((value) => /^[右左]$/.test(value))) {
+        if (
+            roles[index] === 'ignored' &&
+            isMajority(column, isPositionText) &&
+            !column.every((value) => JAPANESE_HANDS.test(value))
+        ) {
             roles[index] = 'positions';
         }
     });

@@ -3,7 +3,7 @@ import { isPositionText } from './positionWords';
 import type { ColumnRole } from './types';
 import { isJerseyNumber } from './values';
 
-/** When several columns claim one role, the highest rank wins: "Player First Name" over "First Name", "背番号" over "No.". */
+/** When several columns match one role, the highest rank takes precedence: "Player First Name" over "First Name", "背番号" over "No.". */
 export const HEADER_RANKS = { generic: 1, specific: 2, playerPrefix: 3 } as const;
 
 interface HeaderMatch {
@@ -12,7 +12,8 @@ interface HeaderMatch {
 }
 
 // Patterns match a whole header key: lowercase, in hiragana, with no spaces, accents or punctuation other than "#".
-const PLAYER = '(?:player|athlete|participant|child|kid|student|member|registrant)s?|選手|部員|団員|児童|生徒|参加者|めんばー';
+const PLAYER =
+    '(?:player|athlete|participant|child|kid|student|member|registrant)s?|選手|部員|団員|児童|生徒|参加者|めんばー|お子(?:様|さま|さん)|子(?:供|ども)';
 const READING =
     'ふりがな|よみがな|読みがな|読み仮名|振り仮名|よみかた|読み方|よみ|読み|かな|かたかな|ひらがな|reading|furigana|kana';
 const JAPANESE_NAME = '氏名|お?名前|姓名|姓|名';
@@ -22,20 +23,27 @@ const JAPANESE_ORDINAL = 'めいん|さぶ|主な?|希望|登録|第[1-3一二�
 
 const SYNONYMS: [ColumnRole, string, number?][] = [
     ['name', `(?:full|display|roster)?names?|lastfirst|firstlast|firstandlastname|${PLAYER}|氏名|お?名前|なまえ|姓名|登録名`],
-    ['name', '(?:選手|部員|めんばー)名|namelastfirst|lastnamefirstname|nombre|jugador|batter|who|打者'],
+    [
+        'name',
+        '(?:選手|部員|めんばー)名|nameof(?:player|child|athlete)|namelastfirst|lastnamefirstname|nombre|jugador|batter|who|打者',
+    ],
     ['name', 'pitchers|catchers|infielders|outfielders'],
     ['firstName', '(?:legal)?(?:first|given|f)(?:name)?|forename|vorname|prenom|名|下の名前'],
     ['lastName', '(?:legal)?(?:last|l)(?:name|initial)?|familyname|surname|nachname|apellidos?|姓|氏|苗字|名字'],
     ['nameReading', `(?:${JAPANESE_NAME}|name)?(?:${READING})(?:${JAPANESE_NAME})?|せい|めい|しめい`],
     ['jerseyNumber', `(?:jersey|uniform|uni|shirt|squad|back)(?:${NUMBER})|背番号?|背(?:${NUMBER})|ゆにふぉーむ番号|ぜっけん`],
     ['jerseyNumber', `${NUMBER}|jersey|uniform|uni|un|dorsal|番号|なんばー`, HEADER_RANKS.generic],
-    ['jerseyNumber', '.*(?:jersey|uniform)(?:number|#).*', HEADER_RANKS.generic],
+    [
+        'jerseyNumber',
+        `.*(?:(?:jersey|uniform)(?:number|#)|背番号).*|(?:preferred|assigned|requested)(?:${NUMBER})`,
+        HEADER_RANKS.generic,
+    ],
     ['positions', '(?:what|which|favou?rite).*position.*'],
-    ['positions', `(?:${ORDINAL})?(?:pos|posn|positions?|posicion)(?:played|[1-9])?|plays`],
+    ['positions', `(?:${ORDINAL})?(?:pos|posn|positions?|posicion)(?:played|preferences?|[1-9])?|plays|fielding`],
     ['positions', `(?:${JAPANESE_ORDINAL})?(?:守備|守備位置|ぽじしょん|ぽじ)[1-9]?|位置|守`],
     ['tags', '(?:tags?|たぐ)[1-9]?|labels?|らべる'],
     ['bats', 'b|bats?|batting|hits|(?:bat|bats|batting)(?:hand|side|handedness)|打|打席|打ち|打ち方|利き打ち'],
-    ['throws', 't|throws?|(?:throw|throws|throwing)(?:hand|arm|handedness)?|投|投げ|利き腕|利き手|利き投げ'],
+    ['throws', 't|thw|throws?|(?:throw|throws|throwing)(?:hand|arm|handedness)?|投|投げ|利き腕|利き手|利き投げ'],
     ['batsThrows', 'bt|bats?(?:and)?(?:throws?|thw)|打投'],
     ['throwsBats', 'tb|throws?(?:and)?bats?|投打|投げ打ち|利き投打'],
 ];
@@ -73,12 +81,24 @@ export function isNameRole(role: ColumnRole | undefined): boolean {
     return role === 'name' || role === 'firstName' || role === 'lastName';
 }
 
+/** Returns whether `cells` is a name header followed by innings or positions, as in "Name, 1, 2, 3" and "Name, P, C, 1B". */
+function isGridHeader([firstCell, ...otherCells]: string[]): boolean {
+    return (
+        otherCells.length > 2 &&
+        otherCells.every((cell) => isJerseyNumber(cell) || isPositionText(cell)) &&
+        matchHeader(firstCell)?.role === 'name'
+    );
+}
+
 /** Returns the number of roles that `cells` names as a header row, or 0 for any other row. */
 export function scoreHeader(cells: string[]): number {
     const roles = new Set(cells.flatMap((cell) => matchHeader(cell)?.role ?? []));
+    if (isGridHeader(cells)) {
+        return roles.size;
+    }
     const hasNumber = cells.some(isJerseyNumber);
     const hasName = [...roles].some(isNameRole);
-    // Without a name header, a row with a number is a player whose cells, such as 投 or "No", happen to be header words.
+    // Without a name header, a row with a number is a player whose cells, such as 投 or "No", are also header words.
     const isHeader = roles.size >= 2 ? hasName || !hasNumber : hasName && !hasNumber && !cells.some(isPositionText);
     return isHeader ? roles.size : 0;
 }

@@ -1,6 +1,7 @@
 import { isHandPair } from './hands';
 import { isPositionText, joinPositionPhrases } from './positionWords';
-import { hasLetter, isKana, isNameSuffix, normalizeText } from './values';
+import { PROSE_WORD } from './titles';
+import { hasKanji, hasLetter, isKana, isNameSuffix, normalizeText } from './values';
 
 export type TokenKind = 'word' | 'number' | 'jerseyNumber' | 'position' | 'hands' | 'reading' | 'gap' | 'comma' | 'other';
 
@@ -22,10 +23,16 @@ const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\)))|[-•・�
 const AMBIGUOUS_POSITION = /^(?:[pc一二三左中右内外]|ライト)$/i;
 const STAFF_WORD =
     /^(?:head|asst\.?|assistant|coach|manager|captain|capt\.?|sub|監督|コーチ|主将|副主将|キャプテン|マネージャー|先発|控え|補欠|ベンチ|助っ人)$/i;
+const NOTE_WORD = new RegExp(`^(?:${PROSE_WORD}|age)$`);
+const KANJI_DIGITS = '一二三四五六七八九';
 
 /** Rewrites that make each token a word of its own. ";" stands for any punctuation that ends a name. */
 const REWRITES: [RegExp, string][] = [
     [/\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\d+:\d\d/g, ' ; '],
+    [/(?:\b(?:name|player|position|pos)|氏名|名前|ポジション|守備(?:位置)?) ?:/gi, ' ; '],
+    [/\bbats:? ([RLS])[a-z]*[ ,/|]+throws:? ([RL])[a-z]*/gi, ' $1/$2 '],
+    // After a full position word, 右 and 左 are the throwing and batting hands rather than RF and LF.
+    [/手\s+([右左])[\s/・]+([右左両])(?!\S)/g, '手 $1投$2打'],
     [/(?:#|\bno\.?|\bnumber|\bjersey(?: ?#)?|背番号?):? ?(\d+)番?/gi, ' #$1 '],
     [/\(([\u3040-\u30ff ]+)\)/g, ' ; $1 ; '],
     [/ [-/]+ |[–—―:|()[\]【】「」<>→…=]|\.{2,}/g, ' ; '],
@@ -47,7 +54,7 @@ const TOKEN_RULES: [TokenKind, (word: string) => boolean][] = [
     ['number', (word) => /^\d{1,3}番?$/.test(word)],
     ['hands', isHandPair],
     ['position', (word) => isPositionText(word) || /^[1-9](?:\/[1-9]){2,}$/.test(word)],
-    ['other', (word) => STAFF_WORD.test(word) || /\d\D*\d|^\d|\d年|@/.test(word)],
+    ['other', (word) => STAFF_WORD.test(word) || NOTE_WORD.test(word) || /\d\D*\d|^\d|\d年|@/.test(word)],
     ['word', hasLetter],
 ];
 
@@ -57,7 +64,7 @@ export function isCertainPosition({ kind, text }: Token): boolean {
 
 /** "Ota-7" and "遊撃・佐藤" are two tokens, while "P/1B", "R/R" and "Nguyen-Bell" are one. */
 function splitCompound(word: string): string[] {
-    if (isPositionText(word) || isHandPair(word) || !hasLetter(word) || word.includes('@')) {
+    if (!/[・/-]/.test(word) || isPositionText(word) || isHandPair(word) || !hasLetter(word) || word.includes('@')) {
         return [word];
     }
     const isDetail = (part: string): boolean => /^\d+$/.test(part) || (isPositionText(part) && !AMBIGUOUS_POSITION.test(part));
@@ -74,7 +81,9 @@ function splitWords(text: string): string[] {
 
 export function tokenizeLine(line: string): TokenizedLine {
     // NFKC turns ① into a plain digit, which would then read as a jersey number.
-    const markedLine = line.replace(/^\s*([①-⑳]|\d(?=\ufe0f?\u20e3))(?:\ufe0f?\u20e3)?/, '$1.');
+    const markedLine = line
+        .replace(/^\s*([①-⑳]|\d(?=\ufe0f?\u20e3))(?:\ufe0f?\u20e3)?/, '$1.')
+        .replace(/^\s*([一二三四五六七八九])番/, (_, digit: string) => `${KANJI_DIGITS.indexOf(digit) + 1}.`);
     const text = markedLine
         .split('\t')
         .map(normalizeText)
@@ -91,7 +100,7 @@ export function tokenizeLine(line: string): TokenizedLine {
         const previous = tokens[index - 1];
         if (token.kind === 'comma' && previous?.kind === 'word' && isNameSuffix(tokens[index + 1]?.text ?? '')) {
             token.kind = 'word';
-        } else if (token.kind === 'word' && isKana(token.text) && isReadingAt(tokens, index)) {
+        } else if (token.kind === 'word' && isKana(token.text) && isReadingToken(tokens, index)) {
             token.kind = 'reading';
         }
     });
@@ -99,9 +108,9 @@ export function tokenizeLine(line: string): TokenizedLine {
 }
 
 /** Kana is a reading when it follows a name in brackets, or follows both parts of a name. */
-function isReadingAt(tokens: Token[], index: number): boolean {
+function isReadingToken(tokens: Token[], index: number): boolean {
     const previousWords = tokens.slice(0, index).filter(({ kind }) => kind === 'word');
-    const isAfterKanjiName = previousWords.some(({ text }) => /[\u3400-\u9fff]/.test(text));
+    const isAfterKanjiName = previousWords.some(({ text }) => hasKanji(text));
     const previous = tokens[index - 1];
     return isAfterKanjiName && (previous.text === ';' || previous.kind === 'reading' || previousWords.length >= 2);
 }

@@ -8,12 +8,14 @@ const LINE_ROLES: ColumnRole[] = ['jerseyNumber', 'name', 'positions', 'nameRead
 
 const TRAILING_NOTE = /(?: - |\().*/;
 const GROUP_LABEL = /^([^:\d]*(?:subs?|bench|reserves?|players|roster|[a-z]ers|控え|補欠|ベンチ|手|メンバー)) ?: ?(.+)$/i;
+/** Two or more players, each name first or each number first, in the classes of `classifyLine`. */
+const FIELD_LINE_SEQUENCE = /^(?:(?:n[#p]+){2,}|(?:#p?np*){2,})$/;
 
-/** What the lines have in common, which settles the tokens that one line leaves ambiguous. */
+/** Properties of the whole list, which resolve the tokens that are ambiguous in one line. */
 interface ListStyle {
     /** The markers count 1, 2, 3, so they are not jersey numbers. */
     hasIndexMarkers: boolean;
-    /** Each line starts with an unmarked row number or batting order, and has its jersey number later. */
+    /** Each line starts with an unmarked row index or batting order, and has its jersey number later. */
     hasLeadingIndexes: boolean;
     hasPositions: boolean;
     /** As on a lineup card, a position number follows the batting order. */
@@ -40,7 +42,7 @@ function getListStyle(lines: TokenizedLine[]): ListStyle {
     const markedLines = lines.filter(({ marker }) => marker);
     const markers = markedLines.map(({ marker }) => String(marker));
     const numberedLines = lines.filter(({ marker, tokens }) => !marker && tokens[0]?.kind === 'number');
-    // A typed list can skip or repeat a number, but jersey numbers seldom rise by one from line to line.
+    // A typed list can skip or repeat a number, but jersey numbers seldom increase by one from line to line.
     const hasIndexMarkers =
         isIndexSequence(markers) ||
         isMajority([...markers.keys()].slice(1), (index) => Number(markers[index]) === Number(markers[index - 1]) + 1);
@@ -135,9 +137,8 @@ function splitPlayerList(line: TokenizedLine): TokenizedLine[] {
 }
 
 function isHeaderLine({ text }: TokenizedLine): boolean {
-    const words = text.split(/\s/);
-    const headerWordCount = words.filter((word) => matchHeader(word)).length;
-    return !/\d/.test(text) && headerWordCount >= Math.min(2, words.length) && !parseSectionHeading(text);
+    const words = text.split(/\s+/);
+    return !/\d/.test(text) && words.filter(matchHeader).length >= Math.min(2, words.length) && !parseSectionHeading(text);
 }
 
 function isPlayerLine(line: TokenizedLine): boolean {
@@ -148,10 +149,44 @@ function isPlayerLine(line: TokenizedLine): boolean {
     if (line.tokens.some(isCertainPosition)) {
         return !isTitle(name) || countNumbers(line.tokens) > 0;
     }
-    if (line.marker || getTexts(line.tokens, 'jerseyNumber').length > 0) {
+    if (line.marker || line.tokens[0]?.kind === 'position' || getTexts(line.tokens, 'jerseyNumber').length > 0) {
         return !isTitle(name);
     }
+    // After a number and a full name, a year, an age group or a long hometown is another column.
+    if (line.tokens[0]?.kind === 'number' && line.tokens[1]?.kind === 'word' && name.includes(' ')) {
+        return !isTitle(`${line.tokens[0].text} ${name}`);
+    }
     return (name !== '' || hasPlayerDetail(line)) && !isTitle(line.text.replace(TRAILING_NOTE, ''));
+}
+
+/** Returns "n" for a name alone, "#" for a number with no name, "p" for positions alone, "" for a title and "x" for any other line. */
+function classifyLine(line: TokenizedLine): string {
+    if (!hasPlayerDetail(line)) {
+        return isPlayerLine(line) ? 'n' : '';
+    }
+    return readName(line.tokens) ? 'x' : countNumbers(line.tokens) > 0 ? '#' : 'p';
+}
+
+/** Roster cards copied from a web page have one field per line. Merges them only if every player has the same field order. */
+function mergeFieldLines(lines: TokenizedLine[]): TokenizedLine[] {
+    const lineClasses = lines.map(classifyLine);
+    const sequence = lineClasses.join('');
+    if (!FIELD_LINE_SEQUENCE.test(sequence)) {
+        return lines;
+    }
+    const mergedLines: TokenizedLine[] = [];
+    let recordLine: TokenizedLine;
+    lines.forEach((line, index) => {
+        if (lineClasses[index] === sequence[0]) {
+            recordLine = { ...line, tokens: [...line.tokens] };
+            mergedLines.push(recordLine);
+        } else if (lineClasses[index] === '') {
+            mergedLines.push(line);
+        } else {
+            recordLine.tokens.push({ kind: 'other', text: ';' }, ...line.tokens);
+        }
+    });
+    return mergedLines;
 }
 
 /** Returns whether the row's first cell holds more than one field, as "1. Ken Ota" and "Ken Ota #7" do. */
@@ -163,12 +198,12 @@ export function startsWithSeveralFields([firstCell, ...otherCells]: string[]): b
 
 /** Reads lines that have no column separator: chat messages, lists of names and recognized text. */
 export function readLines(rawLines: string[]): RosterTable {
-    // "1st" to "3rd" are bases, unless the list goes on to "4th".
+    // "1st" to "3rd" are bases, unless the list continues with "4th".
     const hasOrdinals = rawLines.some((line) => /^\s*4th\b/i.test(line));
     const markedLines = hasOrdinals ? rawLines.map((line) => line.replace(/^\s*(\d+)(?:st|nd|rd|th)\b/i, '$1.')) : rawLines;
-    const lines = markedLines.map(tokenizeLine).flatMap(splitPlayerList);
+    const lines = mergeFieldLines(markedLines.map(tokenizeLine).flatMap(splitPlayerList));
     const playerLines = lines.filter(isPlayerLine);
-    // Plain text above a longer marked list is a title, whatever its words.
+    // Plain text above a longer marked list is a title, even if it matches no title pattern.
     const startIndex = playerLines.findIndex((line) => line.marker !== null || hasPlayerDetail(line));
     const markedLineCount = playerLines.filter(({ marker }) => marker !== null).length;
     const listLines = new Set(startIndex > 0 && startIndex < markedLineCount ? playerLines.slice(startIndex) : playerLines);

@@ -47,14 +47,14 @@ function hasColumns(sample: string, delimiter: string, rows: string[][]): boolea
     );
 }
 
-/** Returns the delimiter that reveals a header or, failing that, splits the most rows. Returns null for a text with no columns. */
+/** Returns the delimiter that yields a header or, if none does, splits the most rows. Returns null for a text with no columns. */
 function findDelimiter(text: string): string | null {
     const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
     const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).flatMap((delimiter) => {
         const rows = readCells(sample, delimiter, HEADER_SEARCH_ROW_COUNT);
         const splitRows = rows.filter((cells) => cells.length > 1);
         const headerScore = Math.max(0, ...splitRows.map(scoreHeader));
-        // Nobody types a tab inside a cell, so it wins over any number of commas.
+        // A tab does not occur inside a cell, so it takes precedence over any number of commas.
         const cellCount = delimiter === '\t' ? Number.MAX_SAFE_INTEGER : splitRows.flat().length;
         return headerScore > 0 || hasColumns(sample, delimiter, rows)
             ? { delimiter, headerScore, rowCount: splitRows.length, cellCount }
@@ -91,7 +91,9 @@ export function parseRosterText(text: string): RosterResult {
 
 export function parseRosterFile(bytes: Uint8Array): RosterResult {
     const extensions = filetypeextension(bytes.subarray(0, SIGNATURE_BYTE_COUNT));
-    const [error] = ERRORS_BY_EXTENSION.find(([, known]) => known.some((extension) => extensions.includes(extension))) ?? [];
+    const [error] =
+        ERRORS_BY_EXTENSION.find(([, errorExtensions]) => errorExtensions.some((extension) => extensions.includes(extension))) ??
+        [];
     if (error || bytes.length > MAX_FILE_BYTES) {
         return { error: error ?? 'tooLarge' };
     }

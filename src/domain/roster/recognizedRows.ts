@@ -11,7 +11,7 @@ export interface RecognizedLine {
     corners: readonly [Point, Point, Point, Point];
 }
 
-/** A line in the coordinates of the straightened page. */
+/** A line in the coordinates of the deskewed page. */
 interface LineBox {
     text: string;
     left: number;
@@ -20,7 +20,7 @@ interface LineBox {
     height: number;
 }
 
-/** Lines share a row when their centers are closer than this share of the taller line's height. */
+/** Lines share a row when their centers are closer than this fraction of the taller line's height. */
 const ROW_TOLERANCE = 0.6;
 /** A gap of more than this many line heights separates columns rather than words. */
 const COLUMN_GAP = 1.5;
@@ -34,14 +34,14 @@ export function getFrameCorners({ left, top, width, height }: Frame): Recognized
     ];
 }
 
-/** Returns the page's tilt in radians. Summing the top edges lets long lines, whose angle is the most precise, count the most. */
+/** Returns the page's tilt in radians. Summing the top edges weights each line by its length, because a long line's angle is more precise. */
 function measureTilt(lines: RecognizedLine[]): number {
     const sumEdges = (axis: keyof Point): number =>
         lines.reduce((sum, { corners }) => sum + corners[1][axis] - corners[0][axis], 0);
     return Math.atan2(sumEdges('y'), sumEdges('x'));
 }
 
-function straightenLine({ text, corners }: RecognizedLine, tilt: number): LineBox {
+function deskewLine({ text, corners }: RecognizedLine, tilt: number): LineBox {
     const xValues = corners.map(({ x, y }) => x * Math.cos(tilt) + y * Math.sin(tilt));
     const yValues = corners.map(({ x, y }) => y * Math.cos(tilt) - x * Math.sin(tilt));
     const [top, bottom] = [(yValues[0] + yValues[1]) / 2, (yValues[2] + yValues[3]) / 2];
@@ -73,7 +73,7 @@ function splitBands(boxes: LineBox[]): LineBox[][] {
     return bands;
 }
 
-/** Rows grow from left to right, each box joining its nearest neighbor, so that they follow a curved or skewed page. */
+/** Appends each box, from left to right, to the row of its nearest neighbor, so that rows follow a curved or skewed page. */
 function groupRows(band: LineBox[]): LineBox[][] {
     const rows: LineBox[][] = [];
     for (const box of [...band].sort((first, second) => first.left - second.left)) {
@@ -93,10 +93,10 @@ function joinRow(row: LineBox[]): string {
     return row.map(({ text }, index) => (index === 0 ? text : `${isNewColumn(index) ? '\t' : ' '}${text}`)).join('');
 }
 
-/** Returns the page's rows from top to bottom. The recognizer's own order is no guide: it can list a table column by column. */
+/** Returns the page's rows from top to bottom. The order of `lines` is ignored, because it can be column-major. */
 export function buildRecognizedRows(lines: RecognizedLine[]): string[] {
     const tilt = measureTilt(lines);
-    return splitBands(lines.map((line) => straightenLine(line, tilt)))
+    return splitBands(lines.map((line) => deskewLine(line, tilt)))
         .flatMap(groupRows)
         .map(joinRow);
 }

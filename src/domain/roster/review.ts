@@ -12,10 +12,10 @@ export interface ReviewRow {
     /** The row's index. Rows are only ever appended. */
     id: number;
     values: RosterRow;
-    /** What the coach typed, which outlasts a change of column roles. */
+    /** The typed values, which persist when the column roles change. */
     edits: Partial<RosterRow>;
-    /** The coach's tick, or null for the default. */
-    choice: boolean | null;
+    /** The checkbox state that the coach set, or null for the default. */
+    selectionOverride: boolean | null;
     player: RosterPlayer;
     nameKey: string;
     errors: RowError[];
@@ -46,14 +46,19 @@ export interface RowStatus {
     isSelected: boolean;
 }
 
-function createRow(id: number, sourceValues: RosterRow, edits: Partial<RosterRow> = {}, choice: boolean | null = null): ReviewRow {
+function createRow(
+    id: number,
+    sourceValues: RosterRow,
+    edits: Partial<RosterRow> = {},
+    selectionOverride: boolean | null = null
+): ReviewRow {
     const values = { ...sourceValues, ...edits };
     const player = toRosterPlayer(values);
     return {
         id,
         values,
         edits,
-        choice,
+        selectionOverride,
         player,
         nameKey: createSearchKey(player.name),
         errors: findRowErrors(player),
@@ -69,23 +74,25 @@ export function createReview(table: RosterTable): Review {
     return { table, rows: appendRows([], readRows(table)), skippedLines: table.skippedLines, isEdited: false };
 }
 
-function getChanges({ table, rows, skippedLines }: Review, action: ReviewAction): Partial<Review> {
+function getReviewChanges({ table, rows, skippedLines }: Review, action: ReviewAction): Partial<Review> {
     switch (action.type) {
         case 'edit': {
-            const { id, values, edits, choice } = rows[action.id];
-            const editedRow = createRow(id, values, { ...edits, ...action.edits }, choice);
+            const { id, values, edits, selectionOverride } = rows[action.id];
+            const editedRow = createRow(id, values, { ...edits, ...action.edits }, selectionOverride);
             return { rows: rows.map((row) => (row.id === id ? editedRow : row)) };
         }
         case 'select': {
             const ids = new Set(action.ids);
-            return { rows: rows.map((row) => (ids.has(row.id) ? { ...row, choice: action.isSelected } : row)) };
+            return { rows: rows.map((row) => (ids.has(row.id) ? { ...row, selectionOverride: action.isSelected } : row)) };
         }
         case 'changeColumn': {
             const changedTable = { ...table, roles: changeColumnRole(table.roles, action.columnIndex, action.role) };
             const tableRows = readRows(changedTable);
             return {
                 table: changedTable,
-                rows: rows.map((row) => (tableRows[row.id] ? createRow(row.id, tableRows[row.id], row.edits, row.choice) : row)),
+                rows: rows.map((row) =>
+                    tableRows[row.id] ? createRow(row.id, tableRows[row.id], row.edits, row.selectionOverride) : row
+                ),
             };
         }
         case 'appendTable':
@@ -104,7 +111,7 @@ function getChanges({ table, rows, skippedLines }: Review, action: ReviewAction)
 }
 
 export function updateReview(review: Review, action: ReviewAction): Review {
-    return { ...review, ...getChanges(review, action), isEdited: true };
+    return { ...review, ...getReviewChanges(review, action), isEdited: true };
 }
 
 /** A valid row is selected by default unless its name is in `rosterNameKeys`, or an earlier row has its name and number. */
@@ -117,7 +124,7 @@ export function getRowStatuses(rows: ReviewRow[], rosterNameKeys: ReadonlySet<st
         const key = `${row.player.jerseyNumber} ${row.nameKey}`;
         const duplicate = rosterNameKeys.has(row.nameKey) ? 'onTeam' : listedKeys.has(key) ? 'inList' : null;
         listedKeys.add(key);
-        return { row, duplicate, isSelected: row.choice ?? duplicate === null };
+        return { row, duplicate, isSelected: row.selectionOverride ?? duplicate === null };
     });
 }
 

@@ -28,7 +28,7 @@ function findHeader(rows: string[][]): { headers: string[]; startIndex: number }
     if (!scores[bestIndex]) {
         return null;
     }
-    // In a two-row header, 姓 and 名 stand below 氏名, and the other labels stay in the upper row.
+    // In a two-row header, 姓 and 名 are below 氏名, and the other labels stay in the upper row.
     const upperIndex = [bestIndex - 1, bestIndex].find((index) => scores[index] > 0 && scores[index + 1] > 0);
     if (upperIndex !== undefined && !isHeaderRow(rows[upperIndex], rows[upperIndex + 1])) {
         const [upperRow, lowerRow] = rows.slice(upperIndex);

@@ -4,7 +4,16 @@ const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e
 const JAPANESE_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff]/;
 const KANA_TEXT = /^[\u3040-\u30ff ]+$/;
 const NAME_SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
-const NAME_WITH_READING = /^([^(]+?) ?\(([\u3040-\u30ff ]+)\)$/;
+const KANJI = /[\u3400-\u9fff\uf900-\ufaff]/;
+/** Captain marks, school grades and honorifics. An honorific needs a kanji before it, because まーくん is a nickname. */
+const NAME_ANNOTATIONS =
+    /^[◎○◯★☆*] ?| ?[◎○◯★☆*]+$| ?\((?:c|capt\.?|captain|副?主将|キャプテン|\d年生?)\)$|(?<=[\u3400-\u9fff]) ?(?:くん|さん|ちゃん)$/gi;
+/** A form's cell can hold the reading in brackets, or on its own line above or below the name. */
+const NAME_WITH_READING_PATTERNS = [
+    /^(?<name>[^(]+?) ?\((?<nameReading>[\u3040-\u30ff ]+)\)$/,
+    /^(?<nameReading>[\u3040-\u30ff]+ [\u3040-\u30ff]+) (?<name>[\u3400-\u9fff].*)$/,
+    /^(?<name>[\u3400-\u9fff]\S* \S+) (?<nameReading>[\u3040-\u30ff]+ [\u3040-\u30ff]+)$/,
+];
 
 /** Converts full-width letters and half-width kana, removes invisible characters and collapses whitespace. */
 export function normalizeText(text: string): string {
@@ -28,6 +37,10 @@ export function isJapanese(text: string): boolean {
     return JAPANESE_CHARACTER.test(text);
 }
 
+export function hasKanji(text: string): boolean {
+    return KANJI.test(text);
+}
+
 export function isKana(text: string): boolean {
     return KANA_TEXT.test(text);
 }
@@ -42,7 +55,9 @@ export function joinName(firstName: string, lastName: string): string {
 
 /** Reads "Ota, Ken" as "Ken Ota", and splits the reading from "山田 太郎(やまだ たろう)". A placeholder such as "-" is no name. */
 export function parseName(text: string): { name: string; nameReading: string } {
-    const [, name = text, nameReading = ''] = NAME_WITH_READING.exec(text) ?? [];
+    const plainText = text.replace(NAME_ANNOTATIONS, '');
+    const match = NAME_WITH_READING_PATTERNS.map((pattern) => pattern.exec(plainText)).find(Boolean);
+    const { name = plainText, nameReading = '' } = match?.groups ?? {};
     const parts = name.split(/, ?/);
     if (parts.length === 2 && !isNameSuffix(parts[1])) {
         return { name: joinName(parts[1], parts[0]), nameReading };
@@ -60,7 +75,7 @@ export function parseJerseyNumber(text: string): string {
     return numbers.length === 1 ? numbers[0] : text;
 }
 
-/** Returns whether `values` count 1, 2, 3 and so on, as row numbers and batting orders do. The count can restart in each section. */
+/** Returns whether `values` count 1, 2, 3 and so on, as row indexes and batting orders do. The count can restart in each section. */
 export function isIndexSequence(values: string[]): boolean {
     const numbers = values.filter(Boolean).map(Number);
     return numbers[0] === 1 && numbers.every((number, index) => number === 1 || number === numbers[index - 1] + 1);

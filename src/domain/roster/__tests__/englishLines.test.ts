@@ -73,7 +73,7 @@ const CASES = [
         expected: ['Mike C', 'Mike P', 'John C Reilly', 'Tom Short'],
     },
     {
-        kind: 'initials beside real positions',
+        kind: 'initials beside positions',
         lines: ['4 Mike C. SS', '5 Mike P 1B', '6 Ana C'],
         expected: ['Mike C.|4|SS', 'Mike P|5|1B', 'Ana|6|C'],
     },
@@ -145,6 +145,68 @@ const CASES = [
         kind: 'ordinals as bases',
         lines: ['1st: Ana Diaz', '2nd: Bo Lund'],
         expected: ['Ana Diaz||1B', 'Bo Lund||2B'],
+    },
+    {
+        kind: 'names that contain a weekday',
+        lines: ['Sunday Okoro', 'Rick Monday 7', 'P: Friday Eze'],
+        expected: ['Sunday Okoro', 'Rick Monday|7', 'Friday Eze||P'],
+    },
+    {
+        kind: 'a weekday as a title',
+        lines: ['SATURDAY', 'This Sunday', 'Friday March 14', 'Ana Diaz'],
+        expected: ['Ana Diaz'],
+    },
+    {
+        kind: 'e-mail headers and a signature',
+        lines: [
+            'From: Dan Roe <dan@example.com>',
+            'To: Parents',
+            'Ana Diaz 21',
+            'Bo Lund 8',
+            'Best regards,',
+            'Sent from my iPhone',
+        ],
+        expected: ['Ana Diaz|21', 'Bo Lund|8'],
+    },
+    {
+        kind: 'a note directly after the name',
+        lines: ['1. Ana Diaz will be late', '2. Bo Lund'],
+        expected: ['Ana Diaz', 'Bo Lund'],
+    },
+    {
+        kind: 'a graduation year or an age group after the name',
+        lines: ['21 Ana Diaz 2028', '8 Bo Lund 12U'],
+        expected: ['Ana Diaz|21', 'Bo Lund|8'],
+    },
+    {
+        kind: 'a long name with a one-letter position',
+        lines: ['16 Luis de la Cruz P L/L Jr', '4 Bo Lund SS R/R Sr'],
+        expected: ['Luis de la Cruz|16|P||LL', 'Bo Lund|4|SS||RR'],
+    },
+    {
+        kind: 'labelled hands',
+        lines: ['Ana Diaz #21 Bats: L Throws: R'],
+        expected: ['Ana Diaz|21|||LR'],
+    },
+    {
+        kind: 'one field per line, number first',
+        lines: ['Varsity roster', '21', 'Ana Diaz', 'SS', '8', 'Bo Lund', 'C'],
+        expected: ['Ana Diaz|21|SS', 'Bo Lund|8|C'],
+    },
+    {
+        kind: 'one field per line, name first',
+        lines: ['Ana Diaz', '#21 • SS', 'Bo Lund', '#8 • C'],
+        expected: ['Ana Diaz|21|SS', 'Bo Lund|8|C'],
+    },
+    {
+        kind: 'one labelled field per line',
+        lines: ['Name: Ana Diaz', 'Number: 21', 'Position: SS', 'Name: Bo Lund', 'Number: 8', 'Position: C'],
+        expected: ['Ana Diaz|21|SS', 'Bo Lund|8|C'],
+    },
+    {
+        kind: 'irregular field lines as separate rows',
+        lines: ['21', 'Ana Diaz', 'Bo Lund', '8', 'Cy Pratt'],
+        expected: ['|21', 'Ana Diaz', 'Bo Lund', '|8', 'Cy Pratt'],
     },
 ];
 

@@ -237,6 +237,41 @@ const CASES = [
         lines: ['Ana Diaz, P, 1B', 'Bo Lund, C, 3B'],
         expected: ['Ana Diaz||P/1B', 'Bo Lund||C/3B'],
     },
+    {
+        kind: 'the abbreviations BAT and THW',
+        lines: ['Name,POS,BAT,THW', 'Ana Diaz,SP,B,R'],
+        expected: ['Ana Diaz||P||SR'],
+    },
+    {
+        kind: '"Name of Child" beside "Name of Parent"',
+        lines: ['Name of Parent,Name of Child,Preferred Number', 'Sue Diaz,Ana Diaz,21'],
+        expected: ['Ana Diaz|21'],
+    },
+    {
+        kind: 'position numbers under "Fielding"',
+        lines: ['Player,Jersey,Fielding', 'Ana Diaz,21,6'],
+        expected: ['Ana Diaz|21|SS'],
+    },
+    {
+        kind: 'innings as headers',
+        lines: ['Name,1,2,3', 'Ana Diaz,SS,P,C', 'Bo Lund,C,P,1B'],
+        expected: ['Ana Diaz||SS', 'Bo Lund||C'],
+    },
+    {
+        kind: 'captain marks after names',
+        lines: ['Name,No', 'Ana Diaz (C),21', 'Bo Lund*,8'],
+        expected: ['Ana Diaz|21', 'Bo Lund|8'],
+    },
+    {
+        kind: 'hands in the fourth and fifth columns with no header',
+        lines: ['Ana Diaz,21,SS,L,R', 'Bo Lund,8,C,R,R'],
+        expected: ['Ana Diaz|21|SS||LR', 'Bo Lund|8|C||RR'],
+    },
+    {
+        kind: 'a weekday name as the only value of a row',
+        lines: ['Name,No', 'Sunday Okoro,', 'Bo Lund,8'],
+        expected: ['Sunday Okoro', 'Bo Lund|8'],
+    },
 ];
 
 describe('English tables', () => {

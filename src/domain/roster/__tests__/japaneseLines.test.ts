@@ -76,6 +76,26 @@ const CASES = [
         lines: ['1番・遊撃・佐藤', '2番・中堅・マイケル・ドラン'],
         expected: ['佐藤||SS', 'マイケル・ドラン||CF'],
     },
+    {
+        kind: 'honorifics',
+        lines: ['1番 ショート 田中くん', '2番 セカンド まーくん'],
+        expected: ['田中||SS', 'まーくん||2B'],
+    },
+    {
+        kind: 'a batting order in kanji',
+        lines: ['一番 センター 山田', '二番 ショート 鈴木'],
+        expected: ['山田||CF', '鈴木||SS'],
+    },
+    {
+        kind: 'school grades written as 年生',
+        lines: ['6年生', '10 佐藤翼 6年生', '5 鈴木 蓮 5年生'],
+        expected: ['佐藤翼|10', '鈴木 蓮|5'],
+    },
+    {
+        kind: 'unlabelled hands after a position',
+        lines: ['18 山田 太郎 投手 右 左', '27 鈴木 蓮 捕手 右/右'],
+        expected: ['山田 太郎|18|P||LR', '鈴木 蓮|27|C||RR'],
+    },
 ];
 
 describe('Japanese lists with no columns', () => {

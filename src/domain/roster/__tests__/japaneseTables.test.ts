@@ -111,6 +111,31 @@ const CASES = [
         lines: ['氏名,背番号', '\ufa10本 翼,1'],
         expected: ['\ufa10本 翼|1'],
     },
+    {
+        kind: 'a sign-up form that guardians fill in',
+        lines: ['保護者のお名前,お子様のお名前,希望背番号', '山田 花子,山田 太郎,8'],
+        expected: ['山田 太郎|8'],
+    },
+    {
+        kind: 'captain marks and grades in the name cell',
+        lines: ['背番号,氏名', '10,◎佐藤 翼', '1,鈴木 蓮(主将)', '2,高橋 陸(6年)'],
+        expected: ['佐藤 翼|10', '鈴木 蓮|1', '高橋 陸|2'],
+    },
+    {
+        kind: 'the reading above the name in one cell',
+        lines: ['背番号,"ふりがな', '氏名"', '10,"たなか しょう', '田中 翔"'],
+        expected: ['田中 翔|10||||たなか しょう'],
+    },
+    {
+        kind: 'the reading below the name in one cell',
+        lines: ['背番号,氏名', '10,"田中 翔', 'たなか しょう"'],
+        expected: ['田中 翔|10||||たなか しょう'],
+    },
+    {
+        kind: 'positions beside a column of hands with no header',
+        lines: ['18,山田 太郎,投手,右/左', '27,鈴木 蓮,捕手,右/右'],
+        expected: ['山田 太郎|18|P', '鈴木 蓮|27|C'],
+    },
 ];
 
 describe('Japanese tables', () => {

@@ -45,7 +45,7 @@ describe('files of another type', () => {
         ['document', '<!DOCTYPE html><table><tr><td>Ken Ota</td></tr></table>'],
         ['document', '{"players": []}'],
         ['binary', '\x1f\x8b\x08\x00\x00\x00\x00\x00\x00\x03\xed\xbd\x07'],
-    ])('gives the error %s for %j', (error, content) => {
+    ])('returns the error %s for %j', (error, content) => {
         expect(parseRosterFile(Buffer.from(content, 'latin1'))).toEqual({ error });
     });
 });
@@ -64,7 +64,7 @@ describe('cells', () => {
 });
 
 describe('tables', () => {
-    it('lists the titles that it left out', () => {
+    it('returns titles in skippedLines', () => {
         expect(parseRosterText('Hawks roster,\nName,No\nKen Ota,7\nUpdated in April,')).toMatchObject({
             table: { skippedLines: ['Hawks roster', 'Updated in April'] },
         });

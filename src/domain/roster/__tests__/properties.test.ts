@@ -56,7 +56,7 @@ function expectRowsOrNamedError(summaries: string[]) {
 }
 
 describe('roster properties', () => {
-    it('gives rows or a named error for any bytes', () => {
+    it('returns rows or a named error for any bytes', () => {
         fc.assert(
             fc.property(fc.uint8Array({ maxLength: 200, size: 'max' }), (bytes) => {
                 expectRowsOrNamedError(summarizeResult(parseRosterFile(bytes)));
@@ -65,7 +65,7 @@ describe('roster properties', () => {
         );
     });
 
-    it('gives rows or a named error for any sequence of roster fragments', () => {
+    it('returns rows or a named error for any sequence of roster fragments', () => {
         fc.assert(
             fc.property(fc.string({ unit: rosterFragments, maxLength: 40, size: 'max' }), (text) => {
                 expectRowsOrNamedError(summarizeResult(parseRosterText(text)));

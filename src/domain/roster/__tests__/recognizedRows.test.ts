@@ -26,7 +26,7 @@ describe('buildRecognizedRows', () => {
         expect(buildRecognizedRows([])).toEqual([]);
     });
 
-    it('keeps a column of guardians out of the names', () => {
+    it('excludes a column of guardians from the names', () => {
         const rows = buildRecognizedRows(buildRecognizedPage([['7', 'Ken Ota', 'Pat Ota', 'SS']]));
 
         expect(summarizeResult(parseRosterLines(rows))).toEqual(['Ken Ota|7|SS']);

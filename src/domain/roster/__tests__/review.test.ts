@@ -28,13 +28,13 @@ describe('review rows', () => {
         expect(review.rows[0]).toMatchObject({ values: { jerseyNumber: '０７' }, player: { jerseyNumber: '07' } });
     });
 
-    it('names a typed word that is not a position', () => {
+    it('reports a typed word that is not a position', () => {
         const review = updateReview(reviewText('Ken Ota,7'), { type: 'edit', id: 0, edits: { positions: 'SS/xx' } });
 
         expect(review.rows[0]).toMatchObject({ errors: [], unknownPositionWords: ['xx'], player: { positions: ['SS'] } });
     });
 
-    it('unticks a repeated row, but not a namesake with another number', () => {
+    it('deselects a duplicate row, but not the same name with another number', () => {
         const statuses = getRowStatuses(reviewText('Ken Ota,7\nKen Ota,7\nKen Ota,9').rows, new Set());
 
         expect(statuses.map(({ isSelected }) => isSelected)).toEqual([true, false, true]);
