@@ -1,4 +1,5 @@
 import { buildFullLineup, buildPlayer, NOW } from './builders';
+import { MAX_RECORDED_RESERVE_COUNT } from '../src/domain/lineup';
 import {
     MAX_INNING,
     MAX_NAME_LENGTH,
@@ -23,6 +24,8 @@ export function buildLargestLineup(): Lineup {
     const batters = players.slice(0, MAX_SLOT_COUNT);
     const lineup = buildFullLineup(batters, { title, opponent: name, competition: title, venue: title });
     const assignments = Object.fromEntries(batters.map(({ id }) => [id, 'LCF' as const]));
+    const recordedPlayers = players.slice(0, MAX_SLOT_COUNT + 1 + MAX_RECORDED_RESERVE_COUNT);
+    const completedInning = Object.fromEntries(recordedPlayers.map(({ id }) => [id, 'LCF' as const]));
     const getCells = (inningCount: number) =>
         createRange(inningCount).flatMap((inning) => batters.map(({ id }) => ({ inning, playerId: id })));
     return {
@@ -43,7 +46,7 @@ export function buildLargestLineup(): Lineup {
             isFinished: false,
             inning: MAX_INNING,
             starters: { dhMode: false, slots: lineup.slots, pitcherPlayerId: null },
-            completedInnings: createRange(MAX_INNING).map(() => assignments),
+            completedInnings: createRange(MAX_INNING).map(() => completedInning),
             batteryAppearances: getCells(MAX_INNING).map((cell) => ({ ...cell, position: 'P' })),
         },
         inningPlan: {

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import {
     findSlotByPosition,
     getAllPlayers,
+    getBatteryPlayerIds,
     getBench,
-    getCurrentSubstitutions,
     getLineupPlayerIds,
     getShortNames,
     getSlotSubstitutions,
@@ -12,6 +12,7 @@ import {
     getSpots,
     getStartingAlignment,
     resolvePlayer,
+    type BatteryPosition,
     type LineupPlayer,
 } from '../domain/lineup';
 import { formatPosition, type LabelStyle, type Position } from '../domain/positions';
@@ -78,7 +79,7 @@ export interface OutputModel {
     currentRows: OrderRow[];
     spots: FieldSpot[];
     starterRows: StarterRow[];
-    /** The starter at the position, then each substitute who entered there. */
+    /** The starter at the position, then each player who took it during the game. */
     pitchers: OutputPlayer[];
     catchers: OutputPlayer[];
     bench: OutputPlayer[];
@@ -137,14 +138,17 @@ function buildStarterRow(source: OutputSource, slot: LineupSlot): StarterRow {
     return { ...row, player, substitutes };
 }
 
-function listPlayersAt(source: OutputSource, position: 'P' | 'C'): OutputPlayer[] {
-    const { lineup, roster } = source;
-    const startingSlot = findSlotByPosition(getStartingAlignment(lineup), position);
-    const starter = startingSlot && buildStarterRow(source, startingSlot).player;
-    const substitutes = (lineup.game ? getCurrentSubstitutions(lineup) : [])
-        .filter((substitution) => substitution.position === position && substitution.kind === 'substitute')
-        .map(({ inPlayerId }) => resolvePlayer(lineup, roster, inPlayerId));
-    return starter ? [starter, ...substitutes] : substitutes;
+/** A DH that was turned on during the game adds a pitcher row, once that pitcher has a substitute to print. */
+function getStartingSlots(lineup: Lineup): LineupSlot[] {
+    const starters = getStartingAlignment(lineup);
+    const relievedPitcherId = lineup.game && getSlotSubstitutions(lineup, PITCHER_ORDER).at(0)?.outPlayerId;
+    return getSlotsWithPitcher(
+        relievedPitcherId && !starters.dhMode ? { ...starters, dhMode: true, pitcherPlayerId: relievedPitcherId } : starters
+    );
+}
+
+function listPlayersAt({ lineup, roster }: OutputSource, position: BatteryPosition): OutputPlayer[] {
+    return getBatteryPlayerIds(lineup, position).map((playerId) => resolvePlayer(lineup, roster, playerId));
 }
 
 function buildChartCell({ labelStyle, t }: OutputSource, cell: InningCell): ChartRow['cells'][number] {
@@ -198,7 +202,7 @@ export function buildOutputModel(source: OutputSource): OutputModel {
         phaseLabel: getPhaseLabel(source),
         currentRows: getSlotsWithPitcher(lineup).map((slot) => buildOrderRow(source, slot)),
         spots: buildSpots(source),
-        starterRows: getSlotsWithPitcher(getStartingAlignment(lineup)).map((slot) => buildStarterRow(source, slot)),
+        starterRows: getStartingSlots(lineup).map((slot) => buildStarterRow(source, slot)),
         pitchers: listPlayersAt(source, 'P'),
         catchers: listPlayersAt(source, 'C'),
         bench: getBench(lineup, roster).filter(({ isOut }) => !isOut || !lineup.game),

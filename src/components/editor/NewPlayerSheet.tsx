@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addGuest } from '../../domain/lineup';
+import { addGuest, type LineupEdit } from '../../domain/lineup';
 import { MAX_NAME_LENGTH, playerSchema } from '../../domain/records';
 import { useAdapters } from '../../services/adapters';
 import { createPlayer, useAppDispatch } from '../../state';
@@ -18,7 +18,9 @@ const newPlayerSchema = playerSchema.pick({ name: true, jerseyNumber: true });
 interface NewPlayerSheetProps {
     editor: EditorContext;
     isGuestByDefault?: boolean;
-    onAdd: (playerId: string) => void;
+    /** Creates the edit that puts the new player in the lineup. Without it, the player joins the bench. */
+    createEntryEdit?: (playerId: string) => LineupEdit;
+    onAdd: () => void;
     onDismiss: () => void;
 }
 
@@ -26,23 +28,32 @@ interface NewPlayerSheetProps {
 export function NewPlayerSheet({
     editor: { lineup, applyEdit },
     isGuestByDefault = false,
+    createEntryEdit,
     onAdd,
     onDismiss,
 }: NewPlayerSheetProps): ReactElement {
     const { t } = useTranslation();
     const { generateId } = useAdapters();
     const dispatch = useAppDispatch();
+    // One id for the sheet's lifetime, so that a double tap adds one player.
+    const [playerId] = useState(generateId);
     const [isGuest, setIsGuest] = useState(isGuestByDefault);
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(newPlayerSchema),
         defaultValues: { name: '', jerseyNumber: '' },
     });
     const submitPlayer = handleSubmit(async (values) => {
-        const playerId = generateId();
-        if (!isGuest) {
-            onAdd(dispatch(createPlayer({ ...values, id: playerId, teamId: lineup.teamId })).id);
-        } else if (await applyEdit(addGuest({ ...values, playerId }))) {
-            onAdd(playerId);
+        const entryEdit = createEntryEdit?.(playerId);
+        if (isGuest) {
+            if (await applyEdit(addGuest({ ...values, playerId }, entryEdit))) {
+                onAdd();
+            }
+            return;
+        }
+        dispatch(createPlayer({ ...values, id: playerId, teamId: lineup.teamId }));
+        onAdd();
+        if (entryEdit) {
+            await applyEdit(entryEdit);
         }
     });
 

@@ -73,7 +73,14 @@ export function PlayerPickerSheet({ editor, target }: { editor: EditorContext; t
     }
 
     if (isAddingPlayer) {
-        return <NewPlayerSheet editor={editor} onAdd={pickPlayer} onDismiss={() => setIsAddingPlayer(false)} />;
+        return (
+            <NewPlayerSheet
+                editor={editor}
+                createEntryEdit={(playerId) => createPickerEdit(target, playerId)}
+                onAdd={() => setSheet(null)}
+                onDismiss={() => setIsAddingPlayer(false)}
+            />
+        );
     }
     return (
         <Sheet {...getTitles(t, editor, target)} onDismiss={() => setSheet(null)}>

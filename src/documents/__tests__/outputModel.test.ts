@@ -1,5 +1,8 @@
+import { buildFullLineup } from '../../../test/builders';
+import { applyEdits } from '../../../test/lineupEditing';
 import { buildCaseModel, buildOutputCases, type OutputCase } from '../../../test/outputCases';
-import type { Lineup } from '../../domain/records';
+import { setDhMode, startGame, substitutePlayer } from '../../domain/lineup';
+import { PITCHER_ORDER, type Lineup } from '../../domain/records';
 import type { OutputModel } from '../outputModel';
 
 const cases = buildOutputCases('en');
@@ -127,4 +130,12 @@ it('treats a player who came in before the game as the starter', () => {
     const { starterRows } = buildModelWith(cases.fourSubstitutes, { game: null });
 
     expect(starterRows[3]).toMatchObject({ player: { name: 'Ana Diaz' }, substitutes: [] });
+});
+
+it('prints the reliever of a pitcher who stopped batting during the game', () => {
+    const edits = [startGame(), setDhMode(true), substitutePlayer({ order: PITCHER_ORDER, playerId: 'player-10' })];
+
+    const { starterRows } = buildModelWith(cases.designatedHitter, applyEdits(buildFullLineup(), edits));
+
+    expect(getNames(starterRows.flatMap(({ substitutes }) => substitutes))).toEqual(['Dev Patel']);
 });

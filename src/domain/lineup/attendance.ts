@@ -54,8 +54,17 @@ export function withPlayerPresent(playerId: string, edit: LineupEdit): LineupEdi
         edit({ ...lineup, absentPlayerIds: lineup.absentPlayerIds.filter((id) => id !== playerId) }, context);
 }
 
-/** To save a guest to the roster, create a player record with the same `playerId`; the lineup needs no edit. */
-export function addGuest({ playerId, name, jerseyNumber }: { playerId: string; name: string; jerseyNumber: string }): LineupEdit {
+interface NewGuest {
+    playerId: string;
+    name: string;
+    jerseyNumber: string;
+}
+
+/**
+ * `entryEdit` gives the guest a spot or a slot, as part of the same edit.
+ * To save a guest to the roster, create a player record with the same `playerId`; the lineup needs no edit.
+ */
+export function addGuest({ playerId, name, jerseyNumber }: NewGuest, entryEdit?: LineupEdit): LineupEdit {
     return (lineup, context) => {
         const snapshot = playerSnapshotSchema.safeParse({ name, nameReading: '', jerseyNumber });
         if (!snapshot.success) {
@@ -69,7 +78,11 @@ export function addGuest({ playerId, name, jerseyNumber }: { playerId: string; n
         }
         const guestPlayerIds = [...lineup.guestPlayerIds, playerId];
         const playerSnapshots = { ...lineup.playerSnapshots, [playerId]: snapshot.data };
-        const next = admitPlayer({ ...lineup, guestPlayerIds, playerSnapshots }, playerId);
+        const withGuest = { ...lineup, guestPlayerIds, playerSnapshots };
+        if (entryEdit) {
+            return entryEdit(withGuest, context);
+        }
+        const next = admitPlayer(withGuest, playerId);
         return finishEdit(lineup, next, context, describeChange('guestAdded', { player: getPlayerLabel(next, [], playerId) }));
     };
 }

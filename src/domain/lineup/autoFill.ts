@@ -8,6 +8,7 @@ import { enterPlayer } from './entry';
 import { finishEdit } from './finishEdit';
 import { getCurrentInning, isPlayerAvailable } from './innings';
 import { describeChange, refuseEdit } from './messages';
+import { fitOrderToAttendance } from './normalize';
 import { rotatePlayer } from './placement';
 import { getBench, getExtraHitters, type LineupPlayer } from './players';
 import { addExtraHitters, reserveSlot, updateSlot } from './slots';
@@ -75,10 +76,12 @@ function countPlacedPlayers(previous: Lineup, next: Lineup): number {
 /** Fills the open spots with as many players as possible at a position they play, primary first, and then the extra slots. */
 export function autoFillLineup(): LineupEdit {
     return (lineup, context) => {
-        const next =
+        const filled =
             lineup.battingFormat === 'everyone' ? fillEveryoneFormat(lineup, context) : fillStandardFormat(lineup, context);
-        const count = countPlacedPlayers(lineup, next);
-        if (count === 0 && hasIssues(getLineupIssues(lineup))) {
+        const count = countPlacedPlayers(lineup, filled);
+        // Deleting a player from the roster can leave an empty slot that nobody is left to fill.
+        const next = fitOrderToAttendance(filled, context.roster);
+        if (count === 0 && hasIssues(getLineupIssues(next))) {
             return refuseEdit('benchEmpty');
         }
         return finishEdit(lineup, next, context, describeChange('autoFilled', { count }));

@@ -1,12 +1,13 @@
 import { lineupDetailsSchema, MAX_TITLE_LENGTH, MIN_SLOT_COUNT, type Lineup, type LineupDetails, type Player } from '../records';
-import { isLineupEmpty } from './alignment';
+import { getMinSlotCount, isLineupEmpty } from './alignment';
 import { turnDhOff, turnDhOn } from './designatedHitter';
 import type { LineupEdit } from './edit';
 import { finishEdit } from './finishEdit';
 import { applyFormat, getFormat, type LineupFormat } from './format';
 import { describeChange, refuseEdit, UNCHANGED } from './messages';
 import { normalizeLineup } from './normalize';
-import { clearPlayers, createEmptySlots } from './slots';
+import { getBench } from './players';
+import { appendBatter, clearPlayers, createEmptySlots } from './slots';
 
 const DEFAULT_FORMAT: LineupFormat = { battingFormat: 'standard', slotCount: MIN_SLOT_COUNT, outfielderCount: 3 };
 
@@ -75,7 +76,10 @@ function rewindToStarters(source: Lineup, players: readonly Player[]): Lineup {
     return clearPlayers({ ...source, ...source.game?.starters, game: null, substitutions: [] }, (id) => !playerIds.has(id));
 }
 
-/** Attendance and guests belong to one game, and are not copied. `title` is cut to `MAX_TITLE_LENGTH`. */
+/**
+ * Attendance and guests belong to one game and are not copied, and neither is a vacant position that `roster` can fill.
+ * `title` is truncated to `MAX_TITLE_LENGTH`.
+ */
 export function duplicateLineup(source: Lineup, { id, title, roster, now }: NewLineupOptions & { title: string }): Lineup {
     const lineup: Lineup = {
         ...applyFormat(rewindToStarters(source, roster), getFormat(source), now),
@@ -84,6 +88,7 @@ export function duplicateLineup(source: Lineup, { id, title, roster, now }: NewL
             .slice(0, MAX_TITLE_LENGTH)
             .replace(/[\ud800-\udbff]$/, '')
             .trim(),
+        vacantPositions: roster.length < getMinSlotCount(source) ? source.vacantPositions : [],
         absentPlayerIds: [],
         guestPlayerIds: [],
         inningPlan: source.game ? null : source.inningPlan,
@@ -91,6 +96,12 @@ export function duplicateLineup(source: Lineup, { id, title, roster, now }: NewL
         updatedAt: now,
     };
     return normalizeLineup(lineup, roster);
+}
+
+/** With "Everyone bats", the present players who have no slot go to the end of the order. */
+function appendBench(lineup: Lineup, roster: readonly Player[]): Lineup {
+    const bench = lineup.battingFormat === 'everyone' ? getBench(lineup, roster) : [];
+    return bench.reduce((result, { id }) => appendBatter(result, id) ?? result, lineup);
 }
 
 /** "Use last lineup": copies the present starters of `source` into an empty lineup, which keeps its own format and DH mode. */
@@ -108,7 +119,7 @@ export function copyLastLineup(source: Lineup): LineupEdit {
             return refuseEdit('lastLineupUnavailable');
         }
         const next = { ...lineup, slots: starters.slots, pitcherPlayerId: starters.pitcherPlayerId, substitutions: [] };
-        return finishEdit(lineup, next, context, describeChange('lastLineupCopied'));
+        return finishEdit(lineup, appendBench(next, context.roster), context, describeChange('lastLineupCopied'));
     };
 }
 

@@ -16,5 +16,7 @@ export type EditResult =
     | { status: 'refused'; reason: EditMessage }
     | { status: 'unchanged' };
 
+export type AppliedEdit = Extract<EditResult, { status: 'applied' }>;
+
 /** One user action on a lineup, as a pure function. An applied edit becomes exactly one history entry. */
 export type LineupEdit = (lineup: Lineup, context: EditContext) => EditResult;

@@ -1,13 +1,25 @@
 import { MAX_INNING, type Game, type Lineup } from '../records';
 import { isLineupEmpty } from './alignment';
-import type { LineupEdit } from './edit';
+import { isSameAppearance, type BatteryAppearance } from './battery';
+import type { EditContext, LineupEdit } from './edit';
 import { finishEdit } from './finishEdit';
 import { applyAssignments, getCurrentAssignments } from './innings';
 import { createEditMessage, describeChange, refuseEdit, UNCHANGED } from './messages';
+import { getBench, getPlayerLabel, type BenchPlayer } from './players';
 import { getStartingAlignment } from './substitutionLog';
 
-function completeInning(lineup: Lineup, game: Game): Game {
-    return { ...game, completedInnings: [...game.completedInnings, getCurrentAssignments(lineup)] };
+/** Keeps a lineup with `MAX_INNING` completed innings under the 1 MB limit of a stored value, whatever the roster's size. */
+export const MAX_RECORDED_RESERVE_COUNT = 100;
+
+/** Returns the present roster players outside a standard lineup. With "Everyone bats", the players who sit have slots. */
+function getReserves(lineup: Lineup, { roster }: EditContext): BenchPlayer[] {
+    const bench = lineup.battingFormat === 'standard' ? getBench(lineup, roster) : [];
+    return bench.filter(({ isOnRoster }) => isOnRoster).slice(0, MAX_RECORDED_RESERVE_COUNT);
+}
+
+function completeInning(lineup: Lineup, game: Game, context: EditContext): Game {
+    const reserveAssignments = Object.fromEntries(getReserves(lineup, context).map(({ id }) => [id, 'EH' as const]));
+    return { ...game, completedInnings: [...game.completedInnings, { ...getCurrentAssignments(lineup), ...reserveAssignments }] };
 }
 
 /** Moves the planned column of `inning` from the plan to the field. */
@@ -50,8 +62,24 @@ export function startNextInning(): LineupEdit {
             return refuseEdit('inningLimit', { limit: MAX_INNING });
         }
         const inning = game.inning + 1;
-        const next = applyPlannedInning({ ...lineup, game: { ...completeInning(lineup, game), inning } }, inning);
+        const next = applyPlannedInning({ ...lineup, game: { ...completeInning(lineup, game, context), inning } }, inning);
         return finishEdit(lineup, next, context, describeChange('inningStarted', { inning }));
+    };
+}
+
+/** Removes `appearances` from the record, for players who were replaced before the first pitch of the inning. */
+export function removeBatteryAppearances(appearances: readonly BatteryAppearance[]): LineupEdit {
+    return (lineup, context) => {
+        const { game } = lineup;
+        if (!game) {
+            return UNCHANGED;
+        }
+        const batteryAppearances = game.batteryAppearances.filter(
+            (recorded) => !appearances.some((appearance) => isSameAppearance(recorded, appearance))
+        );
+        const players = appearances.map(({ playerId }) => getPlayerLabel(lineup, context.roster, playerId)).join(', ');
+        const description = describeChange('inningUncounted', { players, inning: appearances[0].inning });
+        return finishEdit(lineup, { ...lineup, game: { ...game, batteryAppearances } }, context, description);
     };
 }
 
@@ -62,7 +90,7 @@ export function endGame(): LineupEdit {
         if (!game || game.isFinished) {
             return UNCHANGED;
         }
-        const next = { ...lineup, game: { ...completeInning(lineup, game), isFinished: true } };
+        const next = { ...lineup, game: { ...completeInning(lineup, game, context), isFinished: true } };
         const count = game.inning;
         return finishEdit(lineup, next, context, describeChange('gameEnded', { count }), [
             createEditMessage('gameEnds', { count }),

@@ -1,6 +1,7 @@
 export * from './alignment';
 export * from './attendance';
 export * from './autoFill';
+export { getBatteryPlayerIds, type BatteryPosition } from './battery';
 export { getChangedSlots } from './changeDescriptions';
 export * from './changes';
 export * from './creation';

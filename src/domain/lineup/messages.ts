@@ -48,6 +48,7 @@ interface ChangeParams {
     guestRemoved: PlayerParams;
     gameStarted: NoParams;
     inningStarted: { inning: number };
+    inningUncounted: { players: string; inning: number };
     gameEnded: { count: number };
     inningsFilled: NoParams;
     planPositionSet: PlayerParams & { position: string; inning: number };

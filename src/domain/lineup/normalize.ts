@@ -6,7 +6,7 @@ import { refreshSnapshots } from './references';
 import { resizeOrder } from './slots';
 
 /** Before the game, an "Everyone bats" order has one slot for each present player. */
-function fitOrderToAttendance(lineup: Lineup, roster: readonly Player[]): Lineup {
+export function fitOrderToAttendance(lineup: Lineup, roster: readonly Player[]): Lineup {
     if (lineup.battingFormat !== 'everyone' || lineup.game) {
         return lineup;
     }

@@ -55,21 +55,29 @@ export function swapPositions(slots: readonly LineupSlot[], order: number, posit
     });
 }
 
+/** Gives each of `slots` the order `getNewOrder(order)`, with an empty slot for each lower order that none of them gets. */
+function renumberSlots(slots: readonly LineupSlot[], getNewOrder: (order: number) => number): LineupSlot[] {
+    const movedSlots = slots.map((slot) => ({ ...slot, order: getNewOrder(slot.order) }));
+    const slotCount = Math.max(...movedSlots.map(({ order }) => order));
+    return createEmptySlots(slotCount).map((empty) => movedSlots.find(({ order }) => order === empty.order) ?? empty);
+}
+
 /**
- * Replaces the batting order with `slots`, a rearranged subset of the lineup's own, and renumbers them. Substitutions made
- * before the game follow their slot; those of a started game are a record, and keep their `order` as the starters do.
+ * Replaces the batting order with `slots`, a rearranged subset of the lineup's own. A slot's starter and substitutions move
+ * with it. Those of a removed slot move past the last slot once the game has started, and are dropped before that.
  */
 export function arrangeSlots(lineup: Lineup, slots: readonly LineupSlot[]): Lineup {
-    const newOrders = new Map([[PITCHER_ORDER, PITCHER_ORDER]]);
-    slots.forEach(({ order }, index) => newOrders.set(order, index + 1));
-    const movedSubstitutions = lineup.substitutions.flatMap((substitution) => {
-        const order = newOrders.get(substitution.order);
-        return order === undefined ? [] : { ...substitution, order };
-    });
+    const { game } = lineup;
+    const allOrders = createEmptySlots(MAX_SLOT_COUNT).map(({ order }) => order);
+    const formerOrders = [...new Set([PITCHER_ORDER, ...slots.map(({ order }) => order), ...allOrders])];
+    const getNewOrder = (order: number): number => formerOrders.indexOf(order);
     return {
         ...lineup,
-        slots: slots.map((slot, index) => ({ ...slot, order: index + 1 })),
-        substitutions: lineup.game ? lineup.substitutions : movedSubstitutions,
+        slots: renumberSlots(slots, getNewOrder),
+        substitutions: lineup.substitutions
+            .map((substitution) => ({ ...substitution, order: getNewOrder(substitution.order) }))
+            .filter(({ order }) => game !== null || order <= slots.length),
+        game: game && { ...game, starters: { ...game.starters, slots: renumberSlots(game.starters.slots, getNewOrder) } },
     };
 }
 

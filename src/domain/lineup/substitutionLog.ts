@@ -1,5 +1,5 @@
 import type { Alignment, Lineup, Substitution } from '../records';
-import { getLineupPlayerIds } from './alignment';
+import { findSlotByPosition, getLineupPlayerIds, isSpotPosition } from './alignment';
 
 /** Once the game has started, earlier substitutions are left out: their incoming players are the starters. */
 export function getCurrentSubstitutions({ game, substitutions }: Lineup): Substitution[] {
@@ -47,8 +47,10 @@ export function getStartingAlignment(lineup: Lineup): Alignment {
         }
         const playerId = getSlotSubstitutions(lineup, slot.order).at(0)?.outPlayerId ?? lineup.slots.at(index)?.playerId;
         const position = startingSlot?.position ?? null;
+        const currentPosition = lineup.slots.at(index)?.position ?? null;
+        const isOpenAtStart = isSpotPosition(currentPosition) && !findSlotByPosition(starters, currentPosition);
         return playerId && !starterIds.includes(playerId)
-            ? { order: slot.order, playerId, position: position ?? 'EH' }
+            ? { order: slot.order, playerId, position: position ?? (isOpenAtStart ? currentPosition : 'EH') }
             : { order: slot.order, playerId: null, position };
     });
     return { ...starters, slots };

@@ -39,6 +39,7 @@ export const changes = {
     guestRemoved: 'Removed guest {{player}}',
     gameStarted: 'Started the game',
     inningStarted: 'Started inning {{inning}}',
+    inningUncounted: 'Changed {{players}} before inning {{inning}} began',
     gameEnded_one: 'Ended the game after {{count}} inning',
     gameEnded_other: 'Ended the game after {{count}} innings',
     inningsFilled: 'Filled the innings',

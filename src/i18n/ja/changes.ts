@@ -39,6 +39,7 @@ export const changes: typeof enChanges = {
     guestRemoved: '助っ人{{player}}を削除',
     gameStarted: '試合開始',
     inningStarted: '{{inning}}回を開始',
+    inningUncounted: '{{players}}を{{inning}}回の頭からの交代に変更',
     gameEnded_one: '{{count}}回で試合終了',
     gameEnded_other: '{{count}}回で試合終了',
     inningsFilled: '各回の守備を自動で作成',

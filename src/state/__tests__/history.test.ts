@@ -1,5 +1,6 @@
 import {
     addLineup,
+    createPlayer,
     deletePlayer,
     loadHistory,
     redoEdit,
@@ -109,6 +110,20 @@ describe('undo and redo', () => {
         restartedStore.dispatch(undoEdit(LINEUP_ID));
 
         expect(selectLineup(restartedStore.getState(), LINEUP_ID)?.playerSnapshots['player-1'].name).toBe('Noah Park');
+    });
+
+    it('keeps a guest who was saved to the roster and then deleted off the bench', async () => {
+        const { store } = await openEditedLineup(0);
+        const snapshot = { name: 'Kai Ito', nameReading: '', jerseyNumber: '' };
+        const playerSnapshots = { ...buildFullLineup().playerSnapshots, 'guest-1': snapshot };
+        editLineup(store, { guestPlayerIds: ['guest-1'], playerSnapshots });
+        editTitles(store, 2, 2);
+        store.dispatch(createPlayer({ ...snapshot, id: 'guest-1', teamId: 'team-1' }));
+        store.dispatch(deletePlayer('guest-1'));
+
+        store.dispatch(undoEdit(LINEUP_ID));
+
+        expect(selectLineup(store.getState(), LINEUP_ID)?.guestPlayerIds).toEqual([]);
     });
 
     it('previews an entry with the latest names', async () => {

@@ -1,7 +1,7 @@
 import { entryAdded, lineupsDeleted } from './actions';
 import { lineupsSaved, selectLineup } from './slice';
 import { createEditChange, createFirstEntry, createNextEntry, type Change } from '../../domain/history';
-import type { EditResult, LineupEdit } from '../../domain/lineup';
+import type { AppliedEdit, EditResult, LineupEdit } from '../../domain/lineup';
 import { lineupSchema, type Lineup } from '../../domain/records';
 import { selectRoster } from '../players/slice';
 import type { AppThunk } from '../store';
@@ -58,7 +58,7 @@ export function previewLineupEdit(lineupId: string, edit: LineupEdit): AppThunk<
 }
 
 /** Saves an applied edit as one history entry, whether or not the history is loaded. */
-export function commitLineupEdit({ lineup, description }: Extract<EditResult, { status: 'applied' }>): AppThunk {
+export function commitLineupEdit({ lineup, description }: AppliedEdit): AppThunk {
     return (dispatch, getState, { repository }) => {
         if (selectLineup(getState(), lineup.id)) {
             dispatch(commitChange(createEditChange(repository.getLastSeq(lineup.id), lineup, description)));

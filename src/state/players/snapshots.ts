@@ -1,16 +1,21 @@
 import { shallowEqual } from 'react-redux';
 
-import { playerSnapshotSchema, type Lineup } from '../../domain/records';
+import { playerSnapshotSchema, type Lineup, type PlayerSnapshot } from '../../domain/records';
 import type { RootState } from '../store';
 
-/** Returns `lineup` with the last known name and number of each player, deleted or not; `lineup` itself if none differs. */
+/**
+ * Returns `lineup` with the last known name and number of each player, deleted or not; `lineup` itself if nothing differs.
+ * A guest who was saved to the roster stops being a guest, so that deleting that player removes them from the bench.
+ */
 export function applyLatestNames(lineup: Lineup, { current, deleted }: RootState['players']): Lineup {
+    const findRecord = (playerId: string): PlayerSnapshot | undefined => current.entities[playerId] ?? deleted.entities[playerId];
     const changedEntries = Object.entries(lineup.playerSnapshots).flatMap(([playerId, snapshot]) => {
-        const player = current.entities[playerId] ?? deleted.entities[playerId];
+        const player = findRecord(playerId);
         const latestSnapshot = player ? playerSnapshotSchema.parse(player) : snapshot;
         return shallowEqual(snapshot, latestSnapshot) ? [] : [[playerId, latestSnapshot] as const];
     });
-    return changedEntries.length === 0
+    const guestPlayerIds = lineup.guestPlayerIds.filter((playerId) => !findRecord(playerId));
+    return changedEntries.length === 0 && guestPlayerIds.length === lineup.guestPlayerIds.length
         ? lineup
-        : { ...lineup, playerSnapshots: { ...lineup.playerSnapshots, ...Object.fromEntries(changedEntries) } };
+        : { ...lineup, guestPlayerIds, playerSnapshots: { ...lineup.playerSnapshots, ...Object.fromEntries(changedEntries) } };
 }

@@ -1,5 +1,6 @@
 import {
     addGuest,
+    fillSlot,
     getBench,
     getPlayerIdAtSpot,
     getStartingAlignment,
@@ -77,6 +78,23 @@ describe('guests', () => {
         const { lineup } = runEdit(buildLineup(), addKai);
 
         expect(getBench(lineup, context.roster).at(-1)).toMatchObject({ name: 'Kai Ito', jerseyNumber: '99', isGuest: true });
+    });
+
+    it('adds a guest to the chosen slot of an "Everyone bats" order in one edit', () => {
+        const roster = buildRoster(9);
+        const shortLineup = applyEdits(
+            buildFullLineup(roster, { battingFormat: 'everyone' }),
+            [markAbsent('player-3')],
+            buildEditContext({ roster })
+        );
+        const edit = addGuest(
+            { playerId: 'guest-1', name: 'Kai Ito', jerseyNumber: '' },
+            fillSlot({ order: 3, playerId: 'guest-1' })
+        );
+
+        const { lineup } = runEdit(shortLineup, edit, buildEditContext({ roster }));
+
+        expect(lineup.slots[2]).toEqual({ order: 3, playerId: 'guest-1', position: '1B' });
     });
 
     it('refuses a guest with no name', () => {

@@ -92,6 +92,15 @@ describe('autoFillLineup', () => {
         expect(getPlayerIdAtSpot(lineup, 'C')).toBe('player-11');
     });
 
+    it('removes the empty slot of an "Everyone bats" player who was deleted', () => {
+        const everyoneLineup = buildFullLineup(buildRoster(13), { battingFormat: 'everyone' });
+        const withEmptySlot = applyEdits(everyoneLineup, [movePlayer({ playerId: 'player-13', to: 'bench' })]);
+
+        const { lineup } = runEdit(withEmptySlot, autoFillLineup(), buildEditContext({ roster: buildRoster(12) }));
+
+        expect(hasIssues(getLineupIssues(lineup))).toBe(false);
+    });
+
     it('is refused with nobody on the bench', () => {
         expect(autoFillLineup()(buildLineup(), buildEditContext({ roster: [] }))).toMatchObject({ reason: { key: 'benchEmpty' } });
     });

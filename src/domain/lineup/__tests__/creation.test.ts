@@ -3,7 +3,10 @@ import {
     createLineup,
     duplicateLineup,
     findLastLineup,
+    movePlayer,
     setAttendance,
+    setDhMode,
+    setPositionVacant,
     startGame,
     substitutePlayer,
     updateDetails,
@@ -47,7 +50,21 @@ describe('duplicateLineup', () => {
         expect(formatSlots(duplicateLineup(buildFullLineup(), { ...options, roster: roster.slice(1) }))).toMatch(/^-:P 2:C/);
     });
 
-    it('cuts a long title between characters', () => {
+    it.each([
+        [8, ['RF']],
+        [9, []],
+    ])('gives a roster of %i players the vacant positions %j', (playerCount, expectedPositions) => {
+        const source = applyEdits(buildFullLineup(), [
+            setAttendance({ playerId: 'player-9', isPresent: false }),
+            setPositionVacant({ position: 'RF', isVacant: true }),
+        ]);
+
+        expect(duplicateLineup(source, { ...options, roster: buildRoster(playerCount) }).vacantPositions).toEqual(
+            expectedPositions
+        );
+    });
+
+    it('truncates a long title between characters', () => {
         expect(duplicateLineup(buildLineup(), { ...options, title: `${'a'.repeat(59)}𠮷` }).title).toBe('a'.repeat(59));
     });
 });
@@ -66,6 +83,20 @@ describe('"Use last lineup"', () => {
         ]);
 
         expect(formatSlots(lineup)).toBe('1:P 2:C 3:1B 4:2B 5:3B -:SS 7:LF 8:CF 9:RF');
+    });
+
+    it('adds the former DH and the reserves to the end of an "Everyone bats" order', () => {
+        const dhLineup = applyEdits(buildFullLineup(), [setDhMode(true), movePlayer({ playerId: 'player-10', to: 'DH' })]);
+
+        const { lineup } = runEdit(buildLineup({ battingFormat: 'everyone' }), copyLastLineup(dhLineup));
+
+        expect(formatSlots(lineup)).toBe('1:P 2:C 3:1B 4:2B 5:3B 6:SS 7:LF 8:CF 9:RF 10:EH 11:EH 12:EH 13:EH');
+    });
+
+    it('leaves the spot of a player who is no longer on the roster open', () => {
+        const { lineup } = runEdit(buildLineup(), copyLastLineup(playedLineup), buildEditContext({ roster: roster.slice(1) }));
+
+        expect(formatSlots(lineup)).toMatch(/^-:P 2:C/);
     });
 
     it("keeps the new lineup's DH mode", () => {

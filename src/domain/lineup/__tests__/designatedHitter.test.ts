@@ -24,6 +24,12 @@ describe('the DH toggle', () => {
         expect(warnings).toEqual([{ key: 'dhPlayerBenched', params: { player: '#21 Diaz', order: 1 } }]);
     });
 
+    it('warns that the DH is benched when there is no pitcher', () => {
+        const lineup = applyEdits(dhLineup, [movePlayer({ playerId: 'player-1', to: 'bench' })]);
+
+        expect(runEdit(lineup, setDhMode(false)).warnings).toMatchObject([{ key: 'dhPlayerBenched' }]);
+    });
+
     it('has no warning with neither a pitcher nor a DH', () => {
         const lineup = applyEdits(buildFullLineup(), [movePlayer({ playerId: 'player-1', to: 'bench' }), setDhMode(true)]);
 

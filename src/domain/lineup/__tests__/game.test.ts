@@ -1,14 +1,19 @@
 import {
+    addGuest,
     createDoubleSwitch,
     endGame,
     getCurrentAssignments,
     getOutPlayerIds,
     getPositionChanges,
     getSlotSubstitutions,
+    getStartingAlignment,
     makeChanges,
+    MAX_RECORDED_RESERVE_COUNT,
     movePlayer,
+    removeGuest,
     reorderBatter,
     setAttendance,
+    setFormat,
     startGame,
     startNextInning,
     substitutePlayer,
@@ -44,6 +49,15 @@ describe('game phases', () => {
         expect(lineup.game?.completedInnings.map((assignments) => assignments['player-6'])).toEqual(['SS', 'P']);
     });
 
+    it('gives a player who fills an open spot that position among the starters', () => {
+        const shortHandedLineup = applyEdits(buildFullLineup(), [movePlayer({ playerId: 'player-9', to: 'bench' })]);
+        const slots = shortHandedLineup.slots.map((slot) => (slot.playerId ? slot : { ...slot, position: null }));
+
+        const lineup = applyEdits({ ...shortHandedLineup, slots }, [startGame(), movePlayer({ playerId: 'player-13', to: 'RF' })]);
+
+        expect(formatSlots(getStartingAlignment(lineup))).toMatch(/ 13:RF$/);
+    });
+
     it('refuses an inning after the 30th', () => {
         const lineup = applyEdits(game, Array.from({ length: 29 }, startNextInning));
 
@@ -52,6 +66,79 @@ describe('game phases', () => {
 
     it('warns about a change of the batting order', () => {
         expect(runEdit(game, reorderBatter({ fromOrder: 1, toOrder: 2 })).warnings).toMatchObject([{ key: 'reorderDuringGame' }]);
+    });
+});
+
+describe('reserves in a completed inning', () => {
+    it('records the present reserves as sitting', () => {
+        const lineup = applyEdits(game, [setAttendance({ playerId: 'player-13', isPresent: false }), endGame()]);
+
+        expect(Object.entries(lineup.game!.completedInnings[0]).slice(9)).toEqual([
+            ['player-10', 'EH'],
+            ['player-11', 'EH'],
+            ['player-12', 'EH'],
+        ]);
+    });
+
+    it('records at most MAX_RECORDED_RESERVE_COUNT reserves', () => {
+        const { lineup } = runEdit(game, endGame(), buildEditContext({ roster: buildRoster(500) }));
+
+        expect(Object.keys(lineup.game!.completedInnings[0])).toHaveLength(9 + MAX_RECORDED_RESERVE_COUNT);
+    });
+
+    it('keeps a guest who only sat removable', () => {
+        const lineup = applyEdits(game, [addGuest({ playerId: 'guest-1', name: 'Kai Ito', jerseyNumber: '' }), startNextInning()]);
+
+        expect(runEdit(lineup, removeGuest('guest-1')).lineup.guestPlayerIds).toEqual([]);
+    });
+});
+
+describe('rearranging the order during the game', () => {
+    const moveFourthToFirst = reorderBatter({ fromOrder: 4, toOrder: 1 });
+
+    it('keeps earlier and later substitutes with the starter of their slot', () => {
+        const lineup = applyEdits(game, [
+            substitutePlayer({ order: 4, playerId: 'player-12' }),
+            moveFourthToFirst,
+            substitutePlayer({ order: 1, playerId: 'player-13' }),
+        ]);
+
+        expect(getStartingAlignment(lineup).slots[0].playerId).toBe('player-4');
+        expect(getSlotSubstitutions(lineup, 1).map(({ inPlayerId }) => inPlayerId)).toEqual(['player-12', 'player-13']);
+    });
+
+    it('allows a starter to re-enter in the slot that moved', () => {
+        const lineup = applyEdits(game, [substitutePlayer({ order: 4, playerId: 'player-12' }), moveFourthToFirst]);
+        const team = buildTeam({ reentryRule: 'startersOnce' });
+
+        const { warnings } = runEdit(lineup, substitutePlayer({ order: 1, playerId: 'player-4' }), buildEditContext({ team }));
+
+        expect(warnings).toEqual([]);
+    });
+
+    it('lists a late arrival once after the arrival moves up', () => {
+        const everyoneLineup = buildFullLineup(buildRoster(10), { battingFormat: 'everyone', absentPlayerIds: ['player-11'] });
+        const edits = [
+            startGame(),
+            setAttendance({ playerId: 'player-11', isPresent: true }),
+            reorderBatter({ fromOrder: 11, toOrder: 1 }),
+        ];
+
+        const lineup = applyEdits(everyoneLineup, edits);
+
+        expect(getStartingAlignment(lineup).slots).toEqual(lineup.slots);
+    });
+
+    it('keeps the starter and the substitute of a removed slot', () => {
+        const lineup = applyEdits(buildFullLineup(buildRoster(10)), [
+            reorderBatter({ fromOrder: 10, toOrder: 1 }),
+            startGame(),
+            substitutePlayer({ order: 1, playerId: 'player-12' }),
+            setFormat({ battingFormat: 'standard', slotCount: 9, outfielderCount: 3 }),
+        ]);
+
+        expect(getStartingAlignment(lineup).slots[9].playerId).toBe('player-10');
+        expect(lineup.substitutions).toMatchObject([{ order: 10, inPlayerId: 'player-12' }]);
     });
 });
 
@@ -69,12 +156,6 @@ describe('substitutions', () => {
         ]);
 
         expect(lineup.substitutions).toMatchObject([{ order: 2, outPlayerId: 'player-2', inPlayerId: 'player-11' }]);
-    });
-
-    it('keeps the inning of a relieved pitcher', () => {
-        const { lineup } = runEdit(game, substitutePlayer({ order: 1, playerId: 'player-10' }));
-
-        expect(lineup.game?.batteryAppearances).toEqual([{ inning: 1, playerId: 'player-1', position: 'P' }]);
     });
 
     it('makes a double switch as one edit', () => {

@@ -2,25 +2,31 @@ import fc from 'fast-check';
 
 import {
     autoFillLineup,
+    copyLastLineup,
     duplicateLineup,
     findInvariantViolations,
     getCurrentAssignments,
     getReferencedPlayerIds,
+    getSlotsWithPitcher,
     remapLineupIds,
     setDhMode,
     setFormat,
     startGame,
+    type AppliedEdit,
     type EditContext,
-    type EditResult,
 } from '..';
 import { createLineupEditArbitrary } from '../../../../test/arbitraries/lineupEdits';
 import { buildFullLineup, buildLineup, buildRoster, NOW } from '../../../../test/builders';
 import { applyEdits, buildEditContext } from '../../../../test/lineupEditing';
-import { lineupSchema, type Lineup } from '../../records';
+import { lineupSchema, type Game, type Lineup } from '../../records';
 
 const PARAMETERS = { seed: 20270401, numRuns: 150 };
 
-type AppliedEdit = Extract<EditResult, { status: 'applied' }>;
+function listStarters({ starters }: Game) {
+    return getSlotsWithPitcher(starters)
+        .flatMap(({ playerId, position }) => (playerId ? `${playerId}:${position}` : []))
+        .sort();
+}
 
 function buildInitialLineups(context: EditContext) {
     const filled = applyEdits(buildLineup(), [autoFillLineup()], context);
@@ -65,10 +71,10 @@ describe.each([8, 13, 22])('any sequence of edits with %i players', (playerCount
         assertEachEdit(({ lineup }) => expect(lineupSchema.safeParse(lineup).error).toBeUndefined());
     });
 
-    it('never changes the starters or the completed innings', () => {
+    it('never changes who started where, or the completed innings', () => {
         assertEachEdit(({ lineup }, { game }) => {
             if (game) {
-                expect(lineup.game?.starters).toEqual(game.starters);
+                expect(listStarters(lineup.game!)).toEqual(listStarters(game));
                 expect(lineup.game?.completedInnings.slice(0, game.completedInnings.length)).toEqual(game.completedInnings);
             }
         });
@@ -84,6 +90,20 @@ describe.each([8, 13, 22])('any sequence of edits with %i players', (playerCount
         assertEachEdit(({ lineup }) => {
             const duplicate = duplicateLineup(lineup, { id: 'copy', title: 'Copy', roster: context.roster.slice(1), now: NOW });
             expect(findInvariantViolations(duplicate)).toEqual([]);
+        });
+    });
+
+    it('gives a lineup that "Use last lineup" copies into any format', () => {
+        const emptyLineups = [
+            buildLineup({ dhMode: true }),
+            applyEdits(buildLineup(), [setFormat({ battingFormat: 'standard', slotCount: 11, outfielderCount: 4 })], context),
+            applyEdits(buildLineup(), [setFormat({ battingFormat: 'everyone', slotCount: 9, outfielderCount: 3 })], context),
+        ];
+
+        assertEachEdit(({ lineup }) => {
+            const results = emptyLineups.map((emptyLineup) => copyLastLineup(lineup)(emptyLineup, context));
+            const copies = results.flatMap((result) => (result.status === 'applied' ? result.lineup : []));
+            expect(copies.flatMap(findInvariantViolations)).toEqual([]);
         });
     });
 
