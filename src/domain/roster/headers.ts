@@ -55,6 +55,8 @@ const MATCHERS = SYNONYMS.map(([role, pattern, rank = HEADER_RANKS.specific]) =>
 }));
 const PLAYER_PREFIX = new RegExp(`^(?:${PLAYER})の?(?=.)`);
 const OTHER_PERSON = /parent|guardian|contact|emergency|account|保護者|代表者|連絡/;
+/** The second half of a bilingual header such as "氏名 / Name". */
+const ENGLISH_LABEL = /(?<=[\u3040-\u9fff])\/?[a-z.]+$/;
 const MAX_HEADER_LENGTH = 60;
 
 function matchKey(key: string): HeaderMatch | null {
@@ -73,7 +75,7 @@ export function matchHeader(header: string): HeaderMatch | null {
     if (!text || text === 'tb' || OTHER_PERSON.test(text)) {
         return null;
     }
-    const keys = [text, text.replace(/[([【※].*/, ''), text.replace(/^(?:氏名|名前|name)\(/, '')];
+    const keys = [text, text.replace(/[([【※].*/, ''), text.replace(/^(?:氏名|名前|name)\(/, ''), text.replace(ENGLISH_LABEL, '')];
     return keys.map((key) => matchKey(key.replace(/[^\p{L}\p{N}#]/gu, ''))).find(Boolean) ?? null;
 }
 

@@ -18,7 +18,7 @@ export interface TokenizedLine {
 }
 
 const CHAT_PREFIX = /^(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+,? \d\d?:\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
-const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\)))|[-•・●○◯◦▪>*](?!\S*\*))/;
+const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\)))|(?:[-*] )?\[[ xX]\]|[-•・●○◯◦▪>*](?!\S*\*))/;
 /** Position words that are also initials or names: Mike C, 田中 一, ライト. */
 const AMBIGUOUS_POSITION = /^(?:[pc一二三左中右内外]|ライト)$/i;
 const STAFF_WORD =
@@ -83,7 +83,10 @@ export function tokenizeLine(line: string): TokenizedLine {
     // NFKC turns ① into a plain digit, which would then read as a jersey number.
     const markedLine = line
         .replace(/^\s*([①-⑳]|\d(?=\ufe0f?\u20e3))(?:\ufe0f?\u20e3)?/, '$1.')
-        .replace(/^\s*([一二三四五六七八九])番/, (_, digit: string) => `${KANJI_DIGITS.indexOf(digit) + 1}.`);
+        .replace(
+            /^\s*([一二三四五六七八九])番(?![ヶケ\u3400-\u9fff])/,
+            (_, digit: string) => `${KANJI_DIGITS.indexOf(digit) + 1}.`
+        );
     const text = markedLine
         .split('\t')
         .map(normalizeText)

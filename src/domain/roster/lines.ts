@@ -119,11 +119,11 @@ function readCells(line: TokenizedLine, style: ListStyle): string[] {
 /** Splits a line that lists several players, such as "Subs: Ana, Ben" or "Ana, Ben, Cy", into one line for each. */
 function splitPlayerList(line: TokenizedLine): TokenizedLine[] {
     const [, label, list = line.text] = GROUP_LABEL.exec(line.text) ?? [];
-    if (line.marker || !(label || /[,、]/.test(list))) {
+    if (line.marker || !(label || /[,;、]/.test(list))) {
         return [line];
     }
     const entries = list
-        .split(/[,、]| and | & /)
+        .split(/[,;、]| and | & /)
         .filter(hasLetter)
         .map(tokenizeLine);
     const names = entries.map(({ tokens }) => readName(tokens));

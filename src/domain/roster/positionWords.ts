@@ -6,7 +6,7 @@ const OUTFIELD: RosterPosition[] = ['LF', 'CF', 'RF'];
 
 /** Each entry: the positions, the words that name them anywhere, and the words that name them only in a position column. */
 const SYNONYMS: [RosterPosition[], string, string][] = [
-    [['P'], 'p rhp lhp sp rp pitcher pitchers 投 投手 ピッチャー', 'pitch pitching closer reliever 先発 中継ぎ 抑え'],
+    [['P'], 'p rhp lhp sp rp pitcher pitchers 投 投手 先発投手 ピッチャー', 'pitch pitching closer reliever 先発 中継ぎ 抑え'],
     [['C'], 'c catcher catchers 捕 捕手 キャッチャー', 'catch catching'],
     [['1B'], '1b 1st firstbase 1stbase 一 一塁 一塁手 1塁 1塁手 ファースト', 'first'],
     [['2B'], '2b 2nd secondbase 2ndbase 二 二塁 二塁手 2塁 2塁手 セカンド', 'second'],
@@ -15,7 +15,7 @@ const SYNONYMS: [RosterPosition[], string, string][] = [
     [['LF'], 'lf leftfield 左 左翼 左翼手 レフト', 'left'],
     [['CF'], 'cf lcf rcf centerfield centrefield 中 中堅 中堅手 センター', 'center centre lc rc 左中 右中'],
     [['RF'], 'rf rightfield 右 右翼 右翼手 ライト', 'right'],
-    [['DH'], 'dh designatedhitter 指 指名打者', '指名'],
+    [['DH'], 'dh designatedhitter 指 指名打者', 'd 指名'],
     [INFIELD, 'if inf infield infielder infielders 内 内野 内野手', ''],
     [OUTFIELD, 'of outfield outfielder outfielders 外 外野 外野手', ''],
     [['2B', 'SS'], 'mif middleinfield', 'mi'],
@@ -43,7 +43,7 @@ const JAPANESE_WORD = new RegExp(
 /** Joins each phrase such as "First Baseman" or "left-handed pitcher" into its one word of `SYNONYMS`. */
 export function joinPositionPhrases(text: string): string {
     return text
-        .replace(/\b(?:left|right)[ -]?hand(?:ed)? (?=pitcher)/gi, '')
+        .replace(/\b(?:(?:left|right)[ -]?hand(?:ed)?|starting|relief) (?=pitcher)/gi, '')
         .replace(/\b(?:left|right)[ -](?=cent(?:er|re)\b)/gi, '')
         .replace(/\b(first|second|third|1st|2nd|3rd)[ -]?(base)(?:man|men)?\b/gi, '$1$2')
         .replace(/\b(left|center|centre|right|in|out)[ -]?(field)(?:ers?)?\b/gi, '$1$2')

@@ -8,6 +8,7 @@ import { isJerseyNumber } from './values';
 /** The header is searched for in this many rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const TOTAL_LABEL = /^(?:(?:team |grand )?totals?|合計|計):?$/i;
+const DITTO_MARK = /^(?:〃|同上)$/;
 
 function joinCells(cells: string[]): string {
     return cells.filter(Boolean).join(' ');
@@ -65,6 +66,17 @@ function isPlayerValue(text: string, role: ColumnRole | undefined): boolean {
     return role === 'jerseyNumber' ? isJerseyNumber(text) : role === 'positions' && parsePositions(text).positions.length > 0;
 }
 
+/** Replaces ditto marks with the previous record's values, and removes the label that web tables repeat in a cell, as in "Pos.: SS". */
+function resolveCells(cells: string[], headers: string[], previousCells: string[] = []): string[] {
+    return cells.map((cell, index) => {
+        if (DITTO_MARK.test(cell)) {
+            return previousCells[index] ?? '';
+        }
+        const label = `${headers[index] ?? ''}: `;
+        return cell.startsWith(label) ? cell.slice(label.length) : cell;
+    });
+}
+
 function readRecords(rows: string[][], headers: string[], roles: ColumnRole[]): RosterTable {
     const table: RosterTable = { headers, roles, records: [], skippedLines: [] };
     const nameIndex = roles.findIndex(isNameRole);
@@ -76,7 +88,7 @@ function readRecords(rows: string[][], headers: string[], roles: ColumnRole[]): 
             // League sites head the name column with the position of each section.
             section = parseSectionHeading(cells[nameIndex] ?? '') || (matchHeader(cells[nameIndex] ?? '') ? section : '');
         } else if (soleIndex < 0 ? !TOTAL_LABEL.test(cells[nameIndex] ?? '') : isPlayerValue(text, roles[soleIndex])) {
-            table.records.push({ cells, section });
+            table.records.push({ cells: resolveCells(cells, headers, table.records.at(-1)?.cells), section });
         } else if (!isJerseyNumber(text)) {
             section = parseSectionHeading(text);
             table.skippedLines.push(text);

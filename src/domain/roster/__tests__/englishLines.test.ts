@@ -208,6 +208,21 @@ const CASES = [
         lines: ['21', 'Ana Diaz', 'Bo Lund', '8', 'Cy Pratt'],
         expected: ['|21', 'Ana Diaz', 'Bo Lund', '|8', 'Cy Pratt'],
     },
+    {
+        kind: 'a checklist',
+        lines: ['- [x] Ana Diaz 21', '- [ ] Bo Lund 8'],
+        expected: ['Ana Diaz|21', 'Bo Lund|8'],
+    },
+    {
+        kind: 'players separated by semicolons',
+        lines: ['Ana Diaz (21); Bo Lund (8); Cy Pratt (14)'],
+        expected: ['Ana Diaz|21', 'Bo Lund|8', 'Cy Pratt|14'],
+    },
+    {
+        kind: 'a starting pitcher label',
+        lines: ['Starting pitcher: Ana Diaz', 'Bo Lund C'],
+        expected: ['Ana Diaz||P', 'Bo Lund||C'],
+    },
 ];
 
 describe('English lists with no columns', () => {

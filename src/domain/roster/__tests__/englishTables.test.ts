@@ -272,6 +272,11 @@ const CASES = [
         lines: ['Name,No', 'Sunday Okoro,', 'Bo Lund,8'],
         expected: ['Sunday Okoro', 'Bo Lund|8'],
     },
+    {
+        kind: 'cells that repeat their header',
+        lines: ['No.\tName\tPos.\tB/T', 'No.: 21\tAna Diaz\tPos.: SS\tB/T: L/R'],
+        expected: ['Ana Diaz|21|SS||LR'],
+    },
 ];
 
 describe('English tables', () => {

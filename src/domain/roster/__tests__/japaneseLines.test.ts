@@ -96,6 +96,21 @@ const CASES = [
         lines: ['18 山田 太郎 投手 右 左', '27 鈴木 蓮 捕手 右/右'],
         expected: ['山田 太郎|18|P||LR', '鈴木 蓮|27|C||RR'],
     },
+    {
+        kind: 'an attendance title and a total',
+        lines: ['今週の参加者', '山田 10', '鈴木 1', '計2名'],
+        expected: ['山田|10', '鈴木|1'],
+    },
+    {
+        kind: 'a starting pitcher label',
+        lines: ['1番(中)近藤', '先発投手：村上'],
+        expected: ['近藤||CF', '村上||P'],
+    },
+    {
+        kind: 'a surname that starts like a batting order',
+        lines: ['一番ヶ瀬 翼', '鈴木 蓮'],
+        expected: ['一番ヶ瀬 翼', '鈴木 蓮'],
+    },
 ];
 
 describe('Japanese lists with no columns', () => {

@@ -136,6 +136,21 @@ const CASES = [
         lines: ['18,山田 太郎,投手,右/左', '27,鈴木 蓮,捕手,右/右'],
         expected: ['山田 太郎|18|P', '鈴木 蓮|27|C'],
     },
+    {
+        kind: 'bilingual headers',
+        lines: ['背番号 / No.,氏名 / Name,守備 / Position', '3,大田 健,一塁手'],
+        expected: ['大田 健|3|1B'],
+    },
+    {
+        kind: 'ditto marks',
+        lines: ['守備,背番号,氏名', '投手,11,佐藤 翼', '〃,17,鈴木 蓮', '〃,18,高橋 陸'],
+        expected: ['佐藤 翼|11|P', '鈴木 蓮|17|P', '高橋 陸|18|P'],
+    },
+    {
+        kind: 'D for the designated hitter',
+        lines: ['守備位置,選手名', '8,佐藤 翼', 'D,鈴木 蓮'],
+        expected: ['佐藤 翼||CF', '鈴木 蓮||DH'],
+    },
 ];
 
 describe('Japanese tables', () => {
