@@ -14,6 +14,16 @@ export function pressButton(name: string | RegExp): Promise<void> {
     return pressControl('button', name);
 }
 
+/** Presses the button twice before React renders, as a double tap does while the JavaScript thread is busy. */
+export async function doubleTapButton(name: string | RegExp): Promise<void> {
+    const button = screen.getByRole('button', { name });
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+    await flushUpdates();
+}
+
 export async function typeText(label: string | RegExp, text: string): Promise<void> {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await flushUpdates();

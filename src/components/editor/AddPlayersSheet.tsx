@@ -15,13 +15,13 @@ export function AddPlayersSheet({ teamId, onDismiss }: { teamId: string; onDismi
                 {
                     icon: 'account-plus-outline',
                     label: t('editor.addPlayersSheet.form'),
-                    onPress: () => router.push(`/player/new?teamId=${teamId}`),
+                    onPress: () => router.navigate(`/player/new?teamId=${teamId}`),
                 },
                 {
                     icon: 'file-import-outline',
                     label: t('editor.addPlayersSheet.import'),
                     description: t('editor.addPlayersSheet.importDescription'),
-                    onPress: () => router.push(`/players/import?teamId=${teamId}`),
+                    onPress: () => router.navigate(`/players/import?teamId=${teamId}`),
                 },
             ]}
         />

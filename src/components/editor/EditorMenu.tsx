@@ -15,7 +15,7 @@ export function EditorMenu({ editor }: { editor: EditorContext }): ReactElement 
     const { start, nextInning, end } = useGameControls(editor);
     const isInProgress = isGameInProgress(lineup);
     const canMakeChanges = isInProgress && lineup.battingFormat === 'standard';
-    // The game's actions are here too, because the game bar gives way to the banner and is not on the Innings tab.
+    // The game's actions are here too, because the validation banner replaces the game bar while the lineup has issues.
     const actions: (SheetAction | false)[] = [
         { icon: 'redo', label: t('editor.redo'), disabled: !canRedo, onPress: redo },
         { icon: 'pencil-outline', label: t('editor.editDetails'), onPress: () => setSheet({ type: 'details' }) },
@@ -34,7 +34,11 @@ export function EditorMenu({ editor }: { editor: EditorContext }): ReactElement 
         lineup.game === null && { icon: 'play-outline', ...start },
         isInProgress && { icon: 'skip-next-outline', ...nextInning },
         isInProgress && { icon: 'flag-checkered', ...end },
-        { icon: 'cloud-upload-outline', label: t('editor.export'), onPress: () => router.push(`/export?lineupId=${lineup.id}`) },
+        {
+            icon: 'cloud-upload-outline',
+            label: t('editor.export'),
+            onPress: () => router.navigate(`/export?lineupId=${lineup.id}`),
+        },
     ];
     return (
         <ActionSheet title={lineup.title} onDismiss={() => setSheet(null)} actions={actions.filter((action) => action !== false)} />

@@ -19,6 +19,7 @@ import { DhToggle } from './DhToggle';
 import type { EditorContext, EditorSheet } from './editorContext';
 import { EditorSheets } from './EditorSheets';
 import { LineupBoard } from './LineupBoard';
+import { StatusRow } from './StatusRow';
 import { useUndoRedo } from './useUndoRedo';
 
 type EditorView = 'field' | 'order' | 'innings';
@@ -81,6 +82,7 @@ function Editor({ lineup }: { lineup: Lineup }): ReactElement {
                 />
                 <DhToggle editor={editor} />
             </View>
+            {view === 'innings' && isGameInProgress(lineup) && <StatusRow editor={editor} />}
             {view === 'innings' ? (
                 <InningsTab lineupId={lineup.id} />
             ) : (

@@ -12,6 +12,7 @@ import {
     getPlayerLabel,
     isLineupEmpty,
 } from '../../domain/lineup';
+import type { ApplyEdit } from '../../hooks/useLineupEdit';
 import { selectLastLineup, useAppSelector } from '../../state';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { Banner, Button, IconButton } from '../common';
@@ -20,6 +21,7 @@ import { useGameControls } from '../gameDay/useGameControls';
 import type { DragSource } from './drag/useDragController';
 import type { EditorContext } from './editorContext';
 import type { Selection } from './useSelection';
+import { useTapCooldown } from './useTapCooldown';
 
 /** Returns the empty string for a complete lineup. */
 function describeIssues(t: TFunction, { lineup, roster }: EditorContext): string {
@@ -126,17 +128,30 @@ function LineupStatus({ editor }: { editor: EditorContext }): ReactElement {
     );
 }
 
-/** The validation banner's row. Its height never changes, so nothing moves under a finger. */
-export function StatusRow({ editor, selection: { source, clear } }: { editor: EditorContext; selection: Selection }): ReactElement {
-    return (
+/**
+ * The validation banner's row. Its height never changes, so nothing moves under a finger. After each of its edits it ignores
+ * the second tap of a double tap, because "Auto-fill", "Start game" and "Next inning" appear at the same coordinates.
+ */
+export function StatusRow({ editor, selection }: { editor: EditorContext; selection?: Selection }): ReactElement {
+    const [isCoolingDown, startCooldown] = useTapCooldown();
+    const applyEdit: ApplyEdit = (edit, confirmation) => {
+        startCooldown();
+        return editor.applyEdit(edit, confirmation);
+    };
+    return selection?.source ? (
         <View style={styles.row}>
-            {source ? <SelectionStatus editor={editor} source={source} onClear={clear} /> : <LineupStatus editor={editor} />}
+            <SelectionStatus editor={editor} source={selection.source} onClear={selection.clear} />
+        </View>
+    ) : (
+        <View style={[styles.row, isCoolingDown && styles.inactiveRow]}>
+            <LineupStatus editor={{ ...editor, applyEdit }} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     row: { height: MIN_TOUCH_SIZE, flexDirection: 'row', gap: SPACING.sm, marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+    inactiveRow: { pointerEvents: 'none' },
     fill: { flex: 1 },
     button: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.control },
 });

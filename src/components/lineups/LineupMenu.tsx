@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { duplicateLineup } from '../../domain/lineup';
 import type { Lineup } from '../../domain/records';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 import { addLineup, deleteLineup, selectRoster, useAppDispatch, useAppSelector } from '../../state';
@@ -18,6 +19,7 @@ interface LineupMenuProps {
 
 export function LineupMenu({ lineup, onEditDetails, onDismiss }: LineupMenuProps): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const { generateId } = useAdapters();
     const dispatch = useAppDispatch();
     const requestConfirmation = useConfirm();
@@ -63,7 +65,7 @@ export function LineupMenu({ lineup, onEditDetails, onDismiss }: LineupMenuProps
                     onPress: () => router.navigate(`/lineup/${id}`),
                 },
                 { icon: 'pencil-outline', label: t('lineups.menu.editDetails'), onPress: onEditDetails },
-                { icon: 'content-copy', label: t('lineups.menu.duplicate'), onPress: addCopy },
+                { icon: 'content-copy', label: t('lineups.menu.duplicate'), onPress: runOnce(addCopy) },
                 {
                     icon: 'cloud-upload-outline',
                     label: t('lineups.export'),

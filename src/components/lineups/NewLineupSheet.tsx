@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createLineup, getRememberedFormat } from '../../domain/lineup';
 import { lineupSchema, type Team } from '../../domain/records';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { formatIsoDate } from '../../i18n/dates';
 import { useAdapters } from '../../services/adapters';
 import { addLineup, selectLineups, selectRoster, selectSettings, selectTeams, useAppSelector, useAppStore } from '../../state';
@@ -24,6 +25,7 @@ interface NewLineupSheetProps {
 
 export function NewLineupSheet({ initialTeam, onDismiss }: NewLineupSheetProps): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const { generateId } = useAdapters();
     const store = useAppStore();
     const teams = useAppSelector(selectTeams);
@@ -41,14 +43,24 @@ export function NewLineupSheet({ initialTeam, onDismiss }: NewLineupSheetProps):
     const chosenTeamId = useWatch({ control: form.control, name: 'teamId' });
     const canUseDh = chosenTeamId === null || getRememberedFormat(lineups, chosenTeamId).battingFormat === 'standard';
 
-    const submitLineup = form.handleSubmit(({ teamId: existingTeamId, teamName, dhMode, ...details }) => {
-        const teamId = existingTeamId ?? store.dispatch(findOrCreateTeamId(teamName));
-        const roster = selectRoster(store.getState(), teamId);
-        const lineup = createLineup({ id: generateId(), teamId, details, dhMode, lineups, roster, now: new Date().toISOString() });
-        store.dispatch(addLineup(lineup));
-        onDismiss();
-        router.navigate(`/lineup/${lineup.id}`);
-    });
+    const submitLineup = form.handleSubmit(
+        runOnce(({ teamId: existingTeamId, teamName, dhMode, ...details }) => {
+            const teamId = existingTeamId ?? store.dispatch(findOrCreateTeamId(teamName));
+            const roster = selectRoster(store.getState(), teamId);
+            const lineup = createLineup({
+                id: generateId(),
+                teamId,
+                details,
+                dhMode,
+                lineups,
+                roster,
+                now: new Date().toISOString(),
+            });
+            store.dispatch(addLineup(lineup));
+            onDismiss();
+            router.navigate(`/lineup/${lineup.id}`);
+        })
+    );
 
     return (
         <FormSheet

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Player } from '../../domain/records';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { deletePlayer, selectPlayer, selectTeam, updatePlayer, useAppDispatch, useAppSelector, useAppStore } from '../../state';
 import { Button, goBack, HeaderButton, NotFoundScreen, Screen, ScrollPage } from '../common';
@@ -14,6 +15,7 @@ import { resolvePlayerFields, usePlayerForm } from './usePlayerForm';
 
 function EditPlayerForm({ player }: { player: Player }): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const dispatch = useAppDispatch();
     const requestConfirmation = useConfirm();
     const showSnackbar = useSnackbar();
@@ -26,10 +28,12 @@ function EditPlayerForm({ player }: { player: Player }): ReactElement {
         goBack();
     }
 
-    const savePlayer = form.handleSubmit((values) => {
-        dispatch(updatePlayer(player.id, dispatch(resolvePlayerFields(values))));
-        closeScreen();
-    });
+    const savePlayer = form.handleSubmit(
+        runOnce((values) => {
+            dispatch(updatePlayer(player.id, dispatch(resolvePlayerFields(values))));
+            closeScreen();
+        })
+    );
 
     async function requestDeletion(): Promise<void> {
         const isConfirmed = await requestConfirmation({

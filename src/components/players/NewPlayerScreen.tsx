@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import type { Player, Team } from '../../domain/records';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { createPlayer, selectPlayers, selectTeam, selectTeams, useAppDispatch, useAppSelector, type RootState } from '../../state';
 import { Banner, Button, goBack, Screen, ScrollPage } from '../common';
@@ -19,6 +20,7 @@ interface NewPlayerFormProps {
 
 function NewPlayerForm({ team, previousPlayer, onAddAnother }: NewPlayerFormProps): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const dispatch = useAppDispatch();
     const showSnackbar = useSnackbar();
     const form = usePlayerForm(team);
@@ -28,18 +30,22 @@ function NewPlayerForm({ team, previousPlayer, onAddAnother }: NewPlayerFormProp
         return dispatch(createPlayer(dispatch(resolvePlayerFields(values))));
     }
 
-    const saveAndClose = form.handleSubmit((values) => {
-        const { name } = savePlayer(values);
-        showSnackbar(t('players.form.added', { name }));
-        releaseGuard();
-        goBack();
-    });
+    const saveAndClose = form.handleSubmit(
+        runOnce((values) => {
+            const { name } = savePlayer(values);
+            showSnackbar(t('players.form.added', { name }));
+            releaseGuard();
+            goBack();
+        })
+    );
 
-    const saveAndAddAnother = form.handleSubmit((values) => {
-        const player = savePlayer(values);
-        AccessibilityInfo.announceForAccessibility(t('players.form.added', { name: player.name }));
-        onAddAnother(player);
-    });
+    const saveAndAddAnother = form.handleSubmit(
+        runOnce((values) => {
+            const player = savePlayer(values);
+            AccessibilityInfo.announceForAccessibility(t('players.form.added', { name: player.name }));
+            onAddAnother(player);
+        })
+    );
 
     // After "Save and add another", the last player is already saved, so a blank form has nothing left to validate.
     const isFinished = previousPlayer !== null && !form.formState.isDirty;
@@ -53,7 +59,7 @@ function NewPlayerForm({ team, previousPlayer, onAddAnother }: NewPlayerFormProp
             />
             <Button
                 label={isFinished ? t('common.done') : t('common.save')}
-                onPress={() => (isFinished ? goBack() : saveAndClose())}
+                onPress={isFinished ? runOnce(goBack) : () => saveAndClose()}
                 style={styles.saveButton}
             />
         </>

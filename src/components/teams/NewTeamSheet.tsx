@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '../../domain/records';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { createTeam, useAppDispatch } from '../../state';
 import { TextField } from '../common';
 import { FormSheet } from '../forms';
@@ -12,14 +13,17 @@ import { useTeamNameSchema } from './useTeamNameSchema';
 
 export function NewTeamSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const dispatch = useAppDispatch();
     const schema = z.object({ name: useTeamNameSchema() });
     const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues: { name: '' } });
 
-    const submitTeam = handleSubmit(({ name }) => {
-        dispatch(createTeam(name));
-        onDismiss();
-    });
+    const submitTeam = handleSubmit(
+        runOnce(({ name }) => {
+            dispatch(createTeam(name));
+            onDismiss();
+        })
+    );
 
     return (
         <FormSheet

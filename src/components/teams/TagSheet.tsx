@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { isNameAvailable } from '../../domain/players';
 import { getNextTagColor, MAX_TAG_NAME_LENGTH, tagSchema, type Tag } from '../../domain/records';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { createTag, deleteTag, selectTags, updateTag, useAppDispatch, useAppSelector } from '../../state';
 import { Button, TextField } from '../common';
 import { FormSection, FormSheet } from '../forms';
@@ -20,6 +21,7 @@ interface TagSheetProps {
 
 export function TagSheet({ tag, onCreated, onDismiss }: TagSheetProps): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const dispatch = useAppDispatch();
     const requestConfirmation = useConfirm();
     const tags = useAppSelector(selectTags);
@@ -32,15 +34,17 @@ export function TagSheet({ tag, onCreated, onDismiss }: TagSheetProps): ReactEle
     });
     const { field: colorField } = useController({ control, name: 'color' });
 
-    const saveTag = handleSubmit(({ name, color }) => {
-        if (tag) {
-            dispatch(updateTag(tag.id, { name, color }));
-        } else {
-            const createdTag = dispatch(createTag(name, color));
-            onCreated?.(createdTag);
-        }
-        onDismiss();
-    });
+    const saveTag = handleSubmit(
+        runOnce(({ name, color }) => {
+            if (tag) {
+                dispatch(updateTag(tag.id, { name, color }));
+            } else {
+                const createdTag = dispatch(createTag(name, color));
+                onCreated?.(createdTag);
+            }
+            onDismiss();
+        })
+    );
 
     async function requestDeletion({ id, name }: Tag): Promise<void> {
         const isConfirmed = await requestConfirmation({

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_NAME_LENGTH, reentryRuleSchema, teamSchema, type Team } from '../../domain/records';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { selectTeam, updateTeam, useAppDispatch, useAppSelector } from '../../state';
 import { Button, Card, goBack, NotFoundScreen, Screen, ScrollPage, TextField, ToggleRow } from '../common';
 import { FormSection, MoreDetails } from '../forms';
@@ -16,17 +17,20 @@ const teamSettingsSchema = teamSchema.pick({ reentryRule: true, managerName: tru
 
 function TeamForm({ team }: { team: Team }): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const dispatch = useAppDispatch();
     const schema = teamSettingsSchema.extend({ name: useTeamNameSchema(team.name) });
     const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues: team });
     const { field: reentryField } = useController({ control, name: 'reentryRule' });
     const releaseGuard = useDiscardGuard(formState.isDirty);
 
-    const saveTeam = handleSubmit((changes) => {
-        dispatch(updateTeam(team.id, changes));
-        releaseGuard();
-        goBack();
-    });
+    const saveTeam = handleSubmit(
+        runOnce((changes) => {
+            dispatch(updateTeam(team.id, changes));
+            releaseGuard();
+            goBack();
+        })
+    );
 
     const nameProps = { control, lengthLimit: MAX_NAME_LENGTH, autoCapitalize: 'words' } as const;
     return (

@@ -45,6 +45,8 @@ export const gameDay = {
         endTitle: 'End the game?',
         final_one: 'Final · {{count}} inning',
         final_other: 'Final · {{count}} innings',
+        inningCounted: 'Inning {{inning}} counts for {{players}}.',
+        uncountInning: 'Don’t count',
         whoMoves: 'Who moves',
         bench: 'Bench',
         move: '{{name}}: {{from}} to {{to}}',

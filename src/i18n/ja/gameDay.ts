@@ -47,6 +47,8 @@ export const gameDay: typeof enGameDay = {
         endTitle: '試合を終了しますか？',
         final_one: '{{count}}回で試合終了',
         final_other: '{{count}}回で試合終了',
+        inningCounted: '{{players}}は{{inning}}回も出場として数えます。',
+        uncountInning: '数えない',
         whoMoves: '守備が変わる選手',
         bench: '控え',
         move: '{{name}}：{{from}}から{{to}}へ',

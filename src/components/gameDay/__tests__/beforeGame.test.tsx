@@ -2,9 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildFullLineup, buildLineup, buildRoster } from '../../../../test/builders';
 import { dragFromBench, dragFromSpot, openOrderView, renderEditor } from '../../../../test/editorInteractions';
-import { pressButton, pressControl, typeText } from '../../../../test/interactions';
+import { doubleTapButton, flushUpdates, pressButton, pressControl, typeText } from '../../../../test/interactions';
 import { formatSlots } from '../../../../test/lineupEditing';
-import { selectRoster } from '../../../state';
+import { selectHistory, selectRoster } from '../../../state';
+import { TAP_COOLDOWN_MS } from '../../editor/useTapCooldown';
 
 async function openMenuItem(name: string) {
     await pressButton('More');
@@ -79,6 +80,7 @@ describe('attendance', () => {
     it('puts a late arrival at the end of an "Everyone bats" order', async () => {
         await renderEditor(buildFullLineup(buildRoster(12), { battingFormat: 'everyone', absentPlayerIds: ['player-13'] }));
         await pressButton('Start game');
+        await flushUpdates(TAP_COOLDOWN_MS);
 
         await pressButton('Attendance');
         await pressControl('checkbox', 'Ana Diaz');
@@ -108,6 +110,30 @@ describe('guests', () => {
 
         expect(getBench().getByText('Guest')).toBeOnTheScreen();
         expect(selectRoster(editor.getState(), 'team-1')).toHaveLength(13);
+    });
+
+    it('places a guest who is added in the picker, as one history entry', async () => {
+        const editor = await renderEditor(buildLineup());
+        await pressButton('Catcher: Open');
+
+        await pressButton(/Add a new player/);
+        await typeText('Name', 'Kai Ito');
+        await pressControl('switch', /^Guest for this game only/);
+        await pressButton('Add');
+
+        expect(screen.getByRole('button', { name: /^Catcher: Kai Ito/ })).toBeOnTheScreen();
+        expect(selectHistory(editor.getState(), 'lineup-1').lastSeq).toBe(1);
+    });
+
+    it('adds one guest for a double tap', async () => {
+        const editor = await renderEditor(buildFullLineup());
+        await pressButton('Add a player');
+        await typeText('Name', 'Kai Ito');
+        await pressControl('switch', /^Guest for this game only/);
+
+        await doubleTapButton('Add');
+
+        expect(editor.getLineup().guestPlayerIds).toHaveLength(1);
     });
 
     it('saves a guest to the roster', async () => {

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildFullLineup, buildRoster } from '../../../../test/builders';
+import { buildFullLineup, buildLineup, buildRoster } from '../../../../test/builders';
 import {
     dragFromBench,
     dragFromSpot,
@@ -9,10 +9,11 @@ import {
     renderEditor,
     type RenderedEditor,
 } from '../../../../test/editorInteractions';
-import { pressButton, pressControl } from '../../../../test/interactions';
+import { flushUpdates, pressButton, pressControl } from '../../../../test/interactions';
 import { applyEdits, formatSlots } from '../../../../test/lineupEditing';
 import { movePlayer, setDhMode, startGame } from '../../../domain/lineup';
 import { selectHistory } from '../../../state';
+import { TAP_COOLDOWN_MS } from '../../editor/useTapCooldown';
 
 const game = applyEdits(buildFullLineup(), [startGame()]);
 const dhGame = applyEdits(buildFullLineup(), [setDhMode(true), movePlayer({ playerId: 'player-13', to: 'DH' }), startGame()]);
@@ -22,6 +23,7 @@ const getLastSeq = (editor: RenderedEditor) => selectHistory(editor.getState(), 
 async function pressButtons(names: (string | RegExp)[]) {
     for (const name of names) {
         await pressButton(name);
+        await flushUpdates(TAP_COOLDOWN_MS);
     }
 }
 
@@ -31,7 +33,7 @@ describe('the game bar', () => {
         const release = jest.fn();
         adapters.screenLock.keepAwake.mockReturnValue(release);
 
-        await pressButton('Start game');
+        await pressButtons(['Start game']);
         expect([adapters.screenLock.keepAwake.mock.calls.length, release.mock.calls.length]).toEqual([1, 0]);
         await pressButton('End game');
         await pressButton('End game');
@@ -57,12 +59,32 @@ describe('the game bar', () => {
         expect(screen.getByText(/^Inning 2 · Open: RF/)).toBeOnTheScreen();
     });
 
-    it('shows who moves when the next inning is planned', async () => {
+    it('advances one inning for a double tap', async () => {
+        const editor = await renderEditor(game);
+
+        await pressButton('Next inning');
+        await pressButton('Next inning');
+
+        expect(editor.getLineup().game?.inning).toBe(2);
+    });
+
+    it('does not start the game with the second tap of a double tap on Auto-fill', async () => {
+        const editor = await renderEditor(buildLineup());
+
+        await pressButton('Auto-fill');
+        await pressButton('Start game');
+
+        expect(editor.getLineup().game).toBeNull();
+    });
+
+    it.each(['Field', 'Innings'])('shows who moves in the planned next inning from the %s tab', async (tabName) => {
         const futureInnings = [{ inning: 2, assignments: { 'player-10': 'P' as const } }];
         const inningPlan = { inningCount: 6, futureInnings, locks: [], availability: {} };
         await renderEditor(buildFullLineup(buildRoster(13), { battingFormat: 'everyone', inningPlan }));
+        await pressButtons(['Start game']);
+        await pressControl('radio', tabName);
 
-        await pressButtons(['Start game', 'Next inning']);
+        await pressButton('Next inning');
 
         expect(screen.getByLabelText('Dev Patel: Bench to Pitcher')).toBeOnTheScreen();
         expect(screen.getByLabelText('Noah Kim: Pitcher to Bench')).toBeOnTheScreen();
@@ -81,6 +103,16 @@ describe('substitutions', () => {
         expect(within(screen.getByTestId('bench')).getByText('Out')).toBeOnTheScreen();
     });
 
+    it('offers not to count the inning for a pitcher who is replaced before it begins', async () => {
+        const editor = await renderEditor(game);
+        await pressButtons(['Next inning', /^Pitcher: Noah Kim/, /^Dev Patel/]);
+        expect(screen.getByText('Inning 2 counts for #18 Kim.')).toBeOnTheScreen();
+
+        await pressButton('Don’t count');
+
+        expect(editor.getLineup().game?.batteryAppearances).toEqual([]);
+    });
+
     it('makes a double switch in 6 touches, as one history entry', async () => {
         const editor = await renderEditor(game);
         const previousSeq = getLastSeq(editor);
@@ -95,7 +127,7 @@ describe('substitutions', () => {
 
     it('logs a pinch runner with the inning', async () => {
         await renderEditor(game);
-        await pressButton('Next inning');
+        await pressButtons(['Next inning']);
         await openOrderView();
 
         await longPressSlot(4);

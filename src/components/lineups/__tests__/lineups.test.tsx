@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFullLineup, buildLineup, buildRoster, buildTeam } from '../../../../test/builders';
 import { createSeededStorage } from '../../../../test/createSeededStorage';
-import { flushUpdates, pressButton, pressControl, typeText } from '../../../../test/interactions';
+import { doubleTapButton, flushUpdates, pressButton, pressControl, typeText } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { DEFAULT_SETTINGS, FORMAT_VERSION } from '../../../domain/records';
 import { selectLineups, selectTeams } from '../../../state';
@@ -67,6 +67,15 @@ describe('the lineup list', () => {
         await pressButton('Duplicate');
 
         expect(screen.getByText('Spring opener (copy)')).toBeOnTheScreen();
+    });
+
+    it('makes one duplicate for a double tap', async () => {
+        const app = await renderApp({ records });
+        await pressButton('Options for Spring opener');
+
+        await doubleTapButton('Duplicate');
+
+        expect(selectLineups(app.getState())).toHaveLength(3);
     });
 
     it('deletes a lineup after confirmation', async () => {
@@ -169,6 +178,16 @@ describe('the new lineup sheet', () => {
         await typeText('Team name', 'dockers');
 
         expect(await submitSheet(app)).toMatchObject({ teamId: 'team-2' });
+    });
+
+    it('creates one lineup for a double tap', async () => {
+        const app = await renderApp({ records });
+        await pressButton('New lineup');
+        await typeText('Title', 'Week 2');
+
+        await doubleTapButton('Create');
+
+        expect(selectLineups(app.getState())).toHaveLength(3);
     });
 
     it('preselects the team of the last edited lineup', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPlayer, buildTag, buildTeam } from '../../../../test/builders';
-import { pressButton, pressControl, typeText } from '../../../../test/interactions';
+import { doubleTapButton, pressButton, pressControl, typeText } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { selectPlayer, selectPlayers, selectRoster, selectTags, selectTeams } from '../../../state';
 
@@ -92,6 +92,15 @@ describe('the new player form', () => {
 
         const [team] = selectTeams(app.getState());
         expect(selectRoster(app.getState(), team.id)).toMatchObject([{ name: 'Mia Torres' }]);
+    });
+
+    it.each(['Save', 'Save and add another'])('creates one player for a double tap on "%s"', async (buttonName) => {
+        const app = await renderApp({ records, path: '/player/new' });
+        await typeText('Name', 'Yui Hara');
+
+        await doubleTapButton(buttonName);
+
+        expect(selectPlayers(app.getState())).toHaveLength(3);
     });
 
     it('stores positions in selection order and marks the first as primary', async () => {
