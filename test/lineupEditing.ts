@@ -1,5 +1,5 @@
 import { buildRoster, buildTeam, NOW } from './builders';
-import { findInvariantViolations, type EditContext, type EditResult, type LineupEdit } from '../src/domain/lineup';
+import { findInvariantViolations, type AppliedEdit, type EditContext, type LineupEdit } from '../src/domain/lineup';
 import type { Lineup } from '../src/domain/records';
 
 export function buildEditContext(overrides: Partial<EditContext> = {}): EditContext {
@@ -7,11 +7,7 @@ export function buildEditContext(overrides: Partial<EditContext> = {}): EditCont
 }
 
 /** Throws unless `edit` is applied and its lineup keeps the invariants. */
-export function runEdit(
-    lineup: Lineup,
-    edit: LineupEdit,
-    context = buildEditContext()
-): Extract<EditResult, { status: 'applied' }> {
+export function runEdit(lineup: Lineup, edit: LineupEdit, context = buildEditContext()): AppliedEdit {
     const result = edit(lineup, context);
     if (result.status !== 'applied') {
         throw new Error(`Expected an applied edit, got ${JSON.stringify(result)}`);

@@ -132,10 +132,15 @@ function buildStarterRow(source: OutputSource, slot: LineupSlot): StarterRow {
         positionLabel: kind === 'substitute' ? formatLabel(position, labelStyle) : t(`outputs.sheet.${kind}`),
         inning,
     }));
-    const row = buildOrderRow(source, slot);
-    // A starter who was replaced stays on the record, even after going home.
-    const player = slot.playerId !== null && substitutes.length > 0 ? resolvePlayer(lineup, roster, slot.playerId) : row.player;
-    return { ...row, player, substitutes };
+    const { playerId, position } = slot;
+    const hasPlayed =
+        playerId !== null && (substitutes.length > 0 || lineup.game?.completedInnings.some((inning) => playerId in inning));
+    // A starter who was replaced or completed an inning stays on the record after being marked absent.
+    const record = hasPlayed && {
+        player: resolvePlayer(lineup, roster, playerId),
+        positionLabel: formatLabel(position, labelStyle),
+    };
+    return { ...buildOrderRow(source, slot), ...record, substitutes };
 }
 
 /** A DH that was turned on during the game adds a pitcher row, once that pitcher has a substitute to print. */

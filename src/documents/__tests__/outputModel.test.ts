@@ -1,7 +1,7 @@
 import { buildFullLineup } from '../../../test/builders';
 import { applyEdits } from '../../../test/lineupEditing';
 import { buildCaseModel, buildOutputCases, type OutputCase } from '../../../test/outputCases';
-import { setDhMode, startGame, substitutePlayer } from '../../domain/lineup';
+import { setAttendance, setDhMode, startGame, startNextInning, substitutePlayer } from '../../domain/lineup';
 import { PITCHER_ORDER, type Lineup } from '../../domain/records';
 import type { OutputModel } from '../outputModel';
 
@@ -84,6 +84,14 @@ describe('absent players', () => {
         const { chart } = buildModelWith(cases.twelveInRotation, { absentPlayerIds: ['player-12'] });
 
         expect(getNames(chart.rows)).not.toContain('Rin Sato');
+    });
+
+    it('keeps a starter who completed an inning before leaving', () => {
+        const edits = [startGame(), startNextInning(), setAttendance({ playerId: 'player-2', isPresent: false })];
+
+        const { starterRows } = buildModelWith(cases.nineBatters, applyEdits(buildFullLineup(), edits));
+
+        expect(starterRows[1].player?.name).toBe('Sam Okafor');
     });
 
     it('keeps a starter who was replaced before leaving', () => {

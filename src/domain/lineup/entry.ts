@@ -1,5 +1,5 @@
 import { PITCHER_ORDER, type Lineup, type Substitution } from '../records';
-import { findSlotByOrder, findSlotByPlayer, getBatterIds } from './alignment';
+import { findSlotByOrder, findSlotByPlayer } from './alignment';
 import type { EditContext, EditMessage, EditResult } from './edit';
 import { createEditMessage, refuseEdit } from './messages';
 import { formatPlayerLabel } from './playerNames';
@@ -38,10 +38,7 @@ function findOutgoingPlayerId(lineup: Lineup, order: number): string | null {
     if (playerId !== null || !lineup.game) {
         return playerId;
     }
-    const lastPlayerId =
-        getSlotSubstitutions(lineup, order).at(-1)?.inPlayerId ?? findSlotByOrder(lineup.game.starters, order)?.playerId ?? null;
-    const batsElsewhere = lastPlayerId !== null && order !== PITCHER_ORDER && getBatterIds(lineup).includes(lastPlayerId);
-    return batsElsewhere ? null : lastPlayerId;
+    return getSlotSubstitutions(lineup, order).at(-1)?.inPlayerId ?? findSlotByOrder(lineup.game.starters, order)?.playerId ?? null;
 }
 
 /** Puts a player in a slot and logs the substitution, unless the player replaces nobody. */

@@ -158,6 +158,16 @@ describe('substitutions', () => {
         expect(lineup.substitutions).toMatchObject([{ order: 2, outPlayerId: 'player-2', inPlayerId: 'player-11' }]);
     });
 
+    it('logs a player who fills the slot of a starter who re-entered elsewhere', () => {
+        const lineup = applyEdits(game, [
+            movePlayer({ playerId: 'player-5', to: 'bench' }),
+            substitutePlayer({ order: 6, playerId: 'player-5' }),
+            movePlayer({ playerId: 'player-12', to: '3B' }),
+        ]);
+
+        expect(getSlotSubstitutions(lineup, 5)).toMatchObject([{ outPlayerId: 'player-5', inPlayerId: 'player-12' }]);
+    });
+
     it('makes a double switch as one edit', () => {
         const changes = createDoubleSwitch(game, { pitcherId: 'player-10', fielderOrder: 7, fielderId: 'player-13' });
 
