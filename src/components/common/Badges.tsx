@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { Icon } from './Icon';
-import { Numeral } from './Numeral';
 import type { Position } from '../../domain/positions';
 import type { TagColor } from '../../domain/records';
 import { TAG_COLOR_VALUES } from '../../styles/colors';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { getToneColors, useAppTheme, type Tone } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Numeral } from './Numeral';
 
 export function StatusBadge({ label, tone }: { label: string; tone: Tone }): ReactElement {
     const { text, fill } = getToneColors(useAppTheme().colors, tone);

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { getToneColors, useAppTheme, type Tone } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 const TONE_ICONS: Record<Tone, IconName> = {
     neutral: 'information-outline',

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { BRAND_COLORS } from '../../styles/colors';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { CompactText } from './CompactText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { BRAND_COLORS } from '../../styles/colors';
-import { COMPACT_TEXT_PROPS, RADIUS, SPACING } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
 
 export interface ButtonProps {
     label: string;
@@ -39,6 +40,7 @@ export function Button({
         text: { color: colors.primary },
         destructive: { color: colors.error },
     }[variant];
+    const Label = isCompact ? CompactText : Text;
 
     return (
         <Touchable
@@ -49,9 +51,9 @@ export function Button({
             style={[styles.button, containerColors, style]}
         >
             {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} size={20} />}
-            <Text {...(isCompact && COMPACT_TEXT_PROPS)} variant="labelLarge" style={[styles.label, { color }]}>
+            <Label variant="labelLarge" style={[styles.label, { color }]}>
                 {label}
-            </Text>
+            </Label>
         </Touchable>
     );
 }

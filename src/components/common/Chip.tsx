@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { TagDot } from './Badges';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { TagColor } from '../../domain/records';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { TagDot } from './Badges';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface ChipProps {
     label: string;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { Icon, type IconName } from './Icon';
 import { SPACING } from '../../styles/metrics';
 import { getToneColors, useAppTheme, type Tone } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
     icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, type ButtonProps } from './Button';
 import { BRAND_COLORS } from '../../styles/colors';
 import { SPACING } from '../../styles/metrics';
+import { Button, type ButtonProps } from './Button';
 
 /** The floating main action of a list. The list needs `FAB_CLEARANCE` of bottom padding. */
 export function Fab(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {

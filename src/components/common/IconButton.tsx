@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { BRAND_COLORS } from '../../styles/colors';
 import { MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
     icon: IconName;

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
     title: string;

@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 /** Registers an open sheet; the returned function unregisters it. */
 export const OverlayContext = createContext<() => () => void>(() => () => undefined);
 
-/** Hosts sheets, and hides the screen behind them from TalkBack, which ignores `aria-modal`. */
+/** Hosts sheets, and hides the screen behind them from screen readers. TalkBack ignores `aria-modal`, and VoiceOver applies it only to siblings. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
     const [overlayCount, setOverlayCount] = useState(0);
     const registerOverlay = useCallback(() => {
@@ -18,6 +18,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             <Portal.Host>
                 <View
                     collapsable={false}
+                    accessibilityElementsHidden={overlayCount > 0}
                     importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
                     style={styles.screens}
                 >

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HeaderButton } from './IconButton';
-import { goBack } from './navigation';
-import { StorageAlert } from './StorageAlert';
 import { BRAND_COLORS } from '../../styles/colors';
 import { COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { HeaderButton } from './IconButton';
+import { goBack } from './navigation';
+import { StorageAlert } from './StorageAlert';
 
 interface ScreenProps {
     title: string;

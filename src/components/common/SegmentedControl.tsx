@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from 'react-native-paper';
 
-import { Touchable } from './Touchable';
-import { COMPACT_TEXT_PROPS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { CompactText } from './CompactText';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
     /** The accessibility label of the group. */
@@ -30,13 +30,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
                         style={styles.segment}
                     >
                         <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
-                            <Text
+                            <CompactText
                                 variant="titleSmall"
-                                {...COMPACT_TEXT_PROPS}
                                 style={{ color: isSelected ? colors.onSurface : colors.onSurfaceVariant }}
                             >
                                 {option.label}
-                            </Text>
+                            </CompactText>
                         </View>
                     </Touchable>
                 );

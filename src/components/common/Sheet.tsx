@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -7,10 +8,11 @@ import { Portal, Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './IconButton';
-import { OverlayContext } from './OverlayHost';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { IconButton } from './IconButton';
+import { OverlayContext } from './OverlayHost';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_DISTANCE = 80;
@@ -26,12 +28,12 @@ interface SheetProps {
     children: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. Its children render in a portal, outside the navigation context. */
-export function Sheet({ title, subtitle, onDismiss, footer, children }: SheetProps): ReactElement {
+function OpenSheet({ title, subtitle, onDismiss, footer, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const registerOverlay = useContext(OverlayContext);
+    const scrollProps = useFocusedInputScroll();
     const progress = useSharedValue(0);
     const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
     const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * ENTRANCE_DISTANCE }] }));
@@ -85,6 +87,7 @@ export function Sheet({ title, subtitle, onDismiss, footer, children }: SheetPro
                             </View>
                         </GestureDetector>
                         <ScrollView
+                            {...scrollProps}
                             keyboardShouldPersistTaps="handled"
                             style={styles.scroll}
                             contentContainerStyle={styles.content}
@@ -97,6 +100,12 @@ export function Sheet({ title, subtitle, onDismiss, footer, children }: SheetPro
             </View>
         </Portal>
     );
+}
+
+/** A bottom sheet that is open while it is mounted. Its children render in a portal, outside the screen's navigation context. */
+export function Sheet(props: SheetProps): ReactElement | null {
+    // The portal is above every screen, including one that a link or a snackbar opens over the sheet's own.
+    return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

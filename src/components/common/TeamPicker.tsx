@@ -3,13 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { findByName } from '../../domain/players';
 import { MAX_NAME_LENGTH, teamSchema, type Team } from '../../domain/records';
 import { createTeam, selectTeams, useAppDispatch, useAppSelector, type AppThunk } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
 import { Button } from './Button';
 import { Chip, ChipGroup } from './Chip';
 import { TextField } from './TextField';
@@ -57,13 +55,11 @@ export function TeamChips({ teams, teamId, isCreating, onSelect, onCreate }: Tea
 interface TeamPickerProps {
     teamId: string | null;
     onChange: (teamId: string) => void;
-    error?: string;
 }
 
 /** Chooses a team, or creates one at once. Inside a form, use `TeamField`, which needs no "Add team" button. */
-export function TeamPicker({ teamId, onChange, error }: TeamPickerProps): ReactElement {
+export function TeamPicker({ teamId, onChange }: TeamPickerProps): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
     const dispatch = useAppDispatch();
     const teams = useAppSelector(selectTeams);
     const [isCreating, setIsCreating] = useState(false);
@@ -109,11 +105,6 @@ export function TeamPicker({ teamId, onChange, error }: TeamPickerProps): ReactE
                     />
                 </View>
             )}
-            {error ? (
-                <Text role="alert" variant="bodySmall" style={{ color: colors.error }}>
-                    {error}
-                </Text>
-            ) : null}
         </View>
     );
 }

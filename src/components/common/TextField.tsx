@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
@@ -44,6 +45,7 @@ export function TextField<Values extends FieldValues, Output>({
         ['jerseyNumber', t('validation.jerseyNumber')],
     ]);
     const message = error?.message ? (validationMessages.get(error.message) ?? error.message) : warning;
+    useAnnouncement(message);
 
     return (
         <View style={style}>
@@ -53,6 +55,7 @@ export function TextField<Values extends FieldValues, Output>({
                 mode="outlined"
                 label={label}
                 accessibilityLabel={label}
+                accessibilityHint={message}
                 value={value}
                 onChangeText={onChange}
                 onBlur={onBlur}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../styles/theme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
-import { useAppTheme } from '../../styles/theme';
 
 /** The picture of a switch, for a pressable with `role="switch"` whose label is part of the touch target. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {

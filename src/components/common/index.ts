@@ -4,6 +4,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './CompactText';
 export * from './EmptyState';
 export * from './Fab';
 export * from './Icon';

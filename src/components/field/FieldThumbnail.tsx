@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldBackground } from './FieldBackground';
-import { getSpotCenter } from './fieldLayout';
 import { getPlayerIdAtSpot, getSpots } from '../../domain/lineup';
 import type { Lineup } from '../../domain/records';
 import { BRAND_COLORS } from '../../styles/colors';
 import { RADIUS } from '../../styles/metrics';
+import { FieldBackground } from './FieldBackground';
+import { getSpotCenter } from './fieldLayout';
 
 const THUMBNAIL_SIZE = { width: 68, height: 72 };
 const DOT_RADIUS = 4.5;

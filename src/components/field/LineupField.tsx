@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Lineup, Player } from '../../domain/records';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { RADIUS } from '../../styles/metrics';
 import { FieldBackground } from './FieldBackground';
 import { getMarkerMetrics, getSpotCenter } from './fieldLayout';
 import { describeSpot, getFieldSpots } from './fieldSpots';
 import { getMarkerFrame, SpotMarker } from './SpotMarker';
-import type { Lineup, Player } from '../../domain/records';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { RADIUS } from '../../styles/metrics';
 
 interface LineupFieldProps {
     lineup: Lineup;

@@ -8,10 +8,12 @@ import { useAppTheme } from '../../styles/theme';
 import { Icon, Numeral } from '../common';
 import type { MarkerMetrics } from './fieldLayout';
 import { isOffRoster, type FieldSpot } from './fieldSpots';
+import { fitFontSize } from './fitFontSize';
 import { PlayerDisc } from './PlayerDisc';
 
 const LABEL_OVERLAP = 4;
-const MIN_NAME_FONT_SCALE = 0.75;
+// The width of the position tab and of the name's padding.
+const NAME_INSET = 30;
 
 /** Returns the frame that puts a marker's disc on `center`, with its label below. */
 export function getMarkerFrame({ x, y }: Point, { diameter, labelWidth, labelHeight }: MarkerMetrics): ViewStyle {
@@ -33,7 +35,7 @@ interface SpotMarkerProps {
 export function SpotMarker({ spot, metrics, isSelected }: SpotMarkerProps): ReactElement {
     const { typefaces } = useAppTheme();
     const { position, player, shortName, order, isVacant } = spot;
-    const { diameter, labelHeight, fontSize } = metrics;
+    const { diameter, labelWidth, labelHeight, fontSize } = metrics;
 
     if (!player) {
         return (
@@ -67,10 +69,12 @@ export function SpotMarker({ spot, metrics, isSelected }: SpotMarkerProps): Reac
                 {isOffRoster(player) && <Icon name="account-off" size={fontSize} color={LIGHT_COLORS.error} />}
                 <Text
                     numberOfLines={1}
-                    adjustsFontSizeToFit
-                    minimumFontScale={MIN_NAME_FONT_SCALE}
                     allowFontScaling={false}
-                    style={[styles.name, typefaces.semibold, { fontSize }]}
+                    style={[
+                        styles.name,
+                        typefaces.semibold,
+                        { fontSize: fitFontSize(shortName, labelWidth - NAME_INSET, fontSize) },
+                    ]}
                 >
                     {shortName}
                 </Text>

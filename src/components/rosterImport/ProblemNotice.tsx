@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/roster/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAdapters } from '../../services/adapters';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { getToneColors, useAppTheme, type Tone } from '../../styles/theme';
@@ -24,7 +25,7 @@ export function ProblemNotice({ problem }: { problem: ImportProblem }): ReactEle
     const tone = TONES[problem] ?? 'error';
     const { text: color, fill } = getToneColors(useAppTheme().colors, tone);
     const title = t(`rosterImport.problems.${problem}.title`);
-    useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+    useAnnouncement(title);
 
     return (
         <View role="alert" style={[styles.notice, { backgroundColor: fill }]}>

@@ -1,12 +1,15 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmContext, type Confirmation } from '../../hooks/useConfirm';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Button } from '../common';
+
+const MAX_DIALOG_WIDTH = 420;
 
 interface OpenConfirmation extends Confirmation {
     resolve: (isConfirmed: boolean) => void;
@@ -15,6 +18,13 @@ interface OpenConfirmation extends Confirmation {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const window = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    // On iOS, Paper applies `width` and the maximum sizes to different nested views, so percentages would not limit the dialog.
+    const dialogSize = {
+        width: Math.min(window.width - 2 * SPACING.xl, MAX_DIALOG_WIDTH),
+        maxHeight: window.height - insets.top - insets.bottom - 2 * SPACING.xl,
+    };
     const [confirmation, setConfirmation] = useState<OpenConfirmation | null>(null);
 
     const requestConfirmation = useCallback((request: Confirmation) => {
@@ -43,7 +53,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                     onDismiss={() => closeDialog(false)}
                     overlayAccessibilityLabel={t('common.close')}
                     style={styles.modal}
-                    contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+                    contentContainerStyle={[styles.dialog, dialogSize, { backgroundColor: colors.surface }]}
                 >
                     <View role="alertdialog" aria-label={confirmation.title} style={styles.body}>
                         <ScrollView contentContainerStyle={styles.content}>
@@ -78,8 +88,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
     screens: { flex: 1 },
-    modal: { alignItems: 'center', padding: SPACING.xl },
-    dialog: { width: '100%', maxWidth: 420, maxHeight: '100%', borderRadius: RADIUS.sheet },
+    modal: { alignItems: 'center' },
+    dialog: { borderRadius: RADIUS.sheet },
     body: { flexShrink: 1 },
     content: { padding: SPACING.xl, paddingBottom: SPACING.sm, gap: SPACING.md },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs, padding: SPACING.lg },

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -10,20 +10,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AppearanceProviders } from './AppearanceProviders';
-import { ConfirmProvider } from './ConfirmProvider';
-import { SnackbarProvider } from './SnackbarProvider';
 import { loadStoredData, selectLoadStatus, useAppDispatch, useAppSelector } from '../../state';
 import { FONT_ASSETS } from '../../styles/fonts';
 import { useAppTheme } from '../../styles/theme';
 import { Button, EmptyState, LoadingState, Screen } from '../common';
 import { OverlayHost } from '../common/OverlayHost';
+import { AppearanceProviders } from './AppearanceProviders';
+import { ConfirmProvider } from './ConfirmProvider';
+import { SnackbarProvider } from './SnackbarProvider';
 
 void preventAutoHideAsync();
 
 function RootStack(): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
+    const { colors, dark: isDark } = useAppTheme();
     const dispatch = useAppDispatch();
     const loadStatus = useAppSelector(selectLoadStatus);
     const isMotionReduced = useReducedMotion();
@@ -53,17 +53,21 @@ function RootStack(): ReactElement {
         );
     }
     return (
-        <Stack
-            screenOptions={{
-                headerShown: false,
-                animation: isMotionReduced ? 'fade' : 'default',
-                contentStyle: { backgroundColor: colors.background },
-            }}
-        >
-            <Stack.Screen name="(tabs)" />
-            {/* iOS 26 swipes back from anywhere, which would take over a drag to the right. */}
-            <Stack.Screen name="lineup/[id]/index" options={{ gestureEnabled: false }} />
-        </Stack>
+        <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
+            <Stack
+                screenOptions={{
+                    headerShown: false,
+                    animation: isMotionReduced ? 'fade' : 'default',
+                    contentStyle: { backgroundColor: colors.background },
+                }}
+            >
+                <Stack.Screen name="(tabs)" />
+                {/* iOS 26 swipes back from anywhere, which would take over a drag to the right. */}
+                <Stack.Screen name="lineup/[id]/index" options={{ gestureEnabled: false }} />
+                {/* Here it would take over a pan of the roster photo; the swipe from the edge remains. */}
+                <Stack.Screen name="players/import/index" options={{ fullScreenGestureEnabled: false }} />
+            </Stack>
+        </ThemeProvider>
     );
 }
 
