@@ -8,19 +8,24 @@ import type { FilePicker, Haptics, ScreenLock } from '../deviceTypes';
 
 const KEEP_AWAKE_TAG = 'game';
 
+/** Android rejects these calls without a vibrator or a current activity, and the app works the same without their effect. */
+function ignoreRejection(promise: Promise<void>): void {
+    promise.catch(() => undefined);
+}
+
 export async function copyText(text: string): Promise<void> {
     await setStringAsync(text);
 }
 
 export const haptics: Haptics = {
-    playTick: () => void impactAsync(ImpactFeedbackStyle.Light),
-    playWarning: () => void notificationAsync(NotificationFeedbackType.Warning),
+    playTick: () => ignoreRejection(impactAsync(ImpactFeedbackStyle.Light)),
+    playWarning: () => ignoreRejection(notificationAsync(NotificationFeedbackType.Warning)),
 };
 
 export const screenLock: ScreenLock = {
     keepAwake: () => {
-        void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-        return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
+        ignoreRejection(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
+        return () => ignoreRejection(deactivateKeepAwake(KEEP_AWAKE_TAG));
     },
 };
 
