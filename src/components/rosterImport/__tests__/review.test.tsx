@@ -150,11 +150,11 @@ describe('the review table', () => {
     });
 
     it('adds a line that was taken for a title', async () => {
-        await reviewText('Ken Ota\nSunday Okoro');
+        await reviewText('Ken Ota\nBrandon League');
 
-        await pressButton('Add “Sunday Okoro” as a player');
+        await pressButton('Add “Brandon League” as a player');
 
-        expect(screen.getByLabelText('Name, row 2')).toHaveDisplayValue('Sunday Okoro');
+        expect(screen.getByLabelText('Name, row 2')).toHaveDisplayValue('Brandon League');
     });
 
     it('goes back to the pasted text without asking when nothing was edited', async () => {
