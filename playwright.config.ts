@@ -9,7 +9,7 @@ const runningPreviewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
     testDir: 'e2e',
     testMatch: '*.spec.ts',
-    workers: 1,
+    fullyParallel: true,
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

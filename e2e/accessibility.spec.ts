@@ -1,9 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { loadScenes, openScene } from './screenshots/scene';
-
-const THEME_TRANSITION_MS = 200;
+import { loadScenes, openScene, switchTheme } from './screenshots/scene';
 
 for (const scene of loadScenes()) {
     const language = scene.language ?? 'en';
@@ -15,8 +13,7 @@ for (const scene of loadScenes()) {
             await openScene(page, scene, language);
 
             for (const colorScheme of ['light', 'dark'] as const) {
-                await page.emulateMedia({ colorScheme });
-                await page.waitForTimeout(THEME_TRANSITION_MS);
+                await switchTheme(page, colorScheme);
                 const { violations } = await new AxeBuilder({ page }).analyze();
                 const seriousViolations = violations
                     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

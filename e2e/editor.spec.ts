@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { buildFullLineup, buildLineup, buildRoster, buildTeam } from '../test/builders';
-import { installCommitCounter } from './support/commitCounter';
+import { installRenderCounter } from './support/renderCounter';
 import { seedStorage } from './support/storage';
 import { dragByTouch, longPress, startTouch } from './support/touch';
 
@@ -120,32 +120,32 @@ test('a batter is reordered by the drag handle', async ({ page }) => {
     await expect(getSlot(page, 4)).toHaveAccessibleName(/Noah Kim/);
 });
 
-test.describe('React commits nothing while a finger moves', () => {
+test.describe('React renders nothing while a finger moves', () => {
     test('a player across the field', async ({ page }) => {
-        const getCommitCount = await installCommitCounter(page);
+        const getRenderCount = await installRenderCounter(page);
         await openEditor(page);
         const touch = await startTouch(page, getBenchPlayer(page, 'Mia Torres'));
         await page.waitForTimeout(PRESS_SETTLE_MS);
-        const initialCount = await getCommitCount();
+        const initialCount = await getRenderCount();
 
         await touch.moveTo(getSpot(page, 'First base'));
         await touch.moveTo(getSpot(page, 'Left field'));
 
         await expect(page.getByTestId('highlight-LF')).toHaveCSS('opacity', '1');
         expect(initialCount).toBeGreaterThan(0);
-        expect(await getCommitCount()).toBe(initialCount);
+        expect(await getRenderCount()).toBe(initialCount);
     });
 
     test('a batter down the order', async ({ page }) => {
-        const getCommitCount = await installCommitCounter(page);
+        const getRenderCount = await installRenderCounter(page);
         await openEditor(page, buildFullLineup());
         await page.getByRole('radio', { name: 'Order' }).tap();
         const touch = await startTouch(page, page.getByTestId('reorder-1'));
         await page.waitForTimeout(PRESS_SETTLE_MS);
-        const initialCount = await getCommitCount();
+        const initialCount = await getRenderCount();
 
         await touch.moveTo(page.getByTestId('reorder-6'));
 
-        expect(await getCommitCount()).toBe(initialCount);
+        expect(await getRenderCount()).toBe(initialCount);
     });
 });

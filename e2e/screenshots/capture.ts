@@ -1,14 +1,16 @@
 // Usage: npm run capture-screenshots -- DIRECTORY [--scene REGEX] [--theme light,dark] [--language en,ja]
 //            [--size small,phone,tablet] [--font-scale 1.5]
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { chromium, type Browser } from '@playwright/test';
 
-import { scaleFonts } from './fontScale';
-import { loadScenes, openScene, type Scene } from './scene';
 import type { Language } from '../../src/domain/records';
 import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../support/browser';
+import { servePreview } from '../support/previewServer';
+import { scaleFonts } from './fontScale';
+import { loadScenes, openScene, switchTheme, type Scene } from './scene';
 
 const VIEWPORTS = {
     small: { width: 360, height: 640 },
@@ -21,7 +23,6 @@ const SIZES = ['small', 'phone', 'tablet'] as const;
 
 interface Variant {
     scene: Scene;
-    theme: (typeof THEMES)[number];
     language: Language;
     size: (typeof SIZES)[number];
 }
@@ -38,52 +39,50 @@ const { values: options, positionals } = parseArgs({
 });
 
 function listVariants(): Variant[] {
+    const languages = LANGUAGES.filter((language) => options.language.includes(language));
+    const sizes = SIZES.filter((size) => options.size.includes(size));
     return loadScenes()
         .filter(({ name }) => new RegExp(options.scene).test(name))
-        .flatMap((scene) =>
-            LANGUAGES.flatMap((language) => THEMES.flatMap((theme) => SIZES.map((size) => ({ scene, language, theme, size }))))
-        )
-        .filter(({ scene, language }) => (scene.language ?? language) === language)
-        .filter(
-            ({ language, theme, size }) =>
-                options.language.includes(language) && options.theme.includes(theme) && options.size.includes(size)
-        );
+        .flatMap((scene) => languages.flatMap((language) => sizes.map((size) => ({ scene, language, size }))))
+        .filter(({ scene, language }) => (scene.language ?? language) === language);
 }
 
 async function captureVariant(browser: Browser, baseURL: string, variant: Variant, outputDirectory: string): Promise<void> {
-    const { scene, theme, language, size } = variant;
-    const outputPath = path.join(outputDirectory, `${scene.name}.${language}.${theme}.${size}.png`);
-    const context = await browser.newContext({
-        ...PHONE_CONTEXT_OPTIONS,
-        baseURL,
-        viewport: VIEWPORTS[size],
-        colorScheme: theme,
-        locale: language,
-    });
-    const page = await context.newPage();
+    const { scene, language, size } = variant;
+    const page = await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, baseURL, viewport: VIEWPORTS[size], locale: language });
     page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
     try {
         await openScene(page, scene, language);
         if (options['font-scale']) {
             await scaleFonts(page, Number(options['font-scale']));
         }
-        console.log(outputPath);
+        for (const theme of THEMES.filter((name) => options.theme.includes(name))) {
+            const outputPath = path.join(outputDirectory, `${scene.name}.${language}.${theme}.${size}.png`);
+            await switchTheme(page, theme);
+            await page.screenshot({ path: outputPath });
+            console.log(outputPath);
+        }
     } catch (error) {
-        console.error(`${outputPath} did not reach its state: ${String(error)}`);
+        console.error(`Scene ${scene.name} (${language}, ${size}) failed: ${String(error)}`);
         process.exitCode = 1;
     }
-    await page.screenshot({ path: outputPath });
-    await context.close();
+    await page.close();
 }
 
 async function captureScreenshots(outputDirectory: string | undefined): Promise<void> {
     if (outputDirectory === undefined) {
         throw new Error('The DIRECTORY argument is missing');
     }
+    const previewUrl = await servePreview();
     const browser = await chromium.launch(LAUNCH_OPTIONS);
-    for (const variant of listVariants()) {
-        await captureVariant(browser, process.env.PREVIEW_URL ?? 'http://localhost:8082', variant, outputDirectory);
-    }
+    // The workers share one iterator, so each variant is captured once.
+    const variants = listVariants().values();
+    const workers = Array.from({ length: Math.ceil(availableParallelism() / 2) }, async () => {
+        for (const variant of variants) {
+            await captureVariant(browser, previewUrl, variant, outputDirectory);
+        }
+    });
+    await Promise.all(workers);
     await browser.close();
 }
 

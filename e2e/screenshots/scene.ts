@@ -32,6 +32,7 @@ export interface Scene {
 }
 
 const ANIMATION_DURATION_MS = 400;
+const THEME_TRANSITION_MS = 200;
 
 export const NO_RECORDS: SampleRecords = { teams: [], tags: [], players: [], lineups: [] };
 
@@ -53,4 +54,9 @@ export async function openScene(page: Page, scene: Scene, language: Language): P
     await page.getByRole('heading').first().waitFor();
     await scene.act?.(context);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+export async function switchTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(THEME_TRANSITION_MS);
 }
