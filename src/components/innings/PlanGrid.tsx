@@ -25,14 +25,7 @@ function PlayerName({ row, onPress }: { row: PlanViewRow; onPress: () => void })
             <Numeral size={13} color={colors.onSurfaceVariant} maxFontSizeMultiplier={1} style={styles.order}>
                 {row.order}
             </Numeral>
-            <Text
-                variant="labelMedium"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                minimumFontScale={0.85}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.nameText}
-            >
+            <Text variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.nameText}>
                 {row.shortName}
             </Text>
         </Touchable>

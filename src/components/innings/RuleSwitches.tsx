@@ -15,9 +15,9 @@ function PitcherLimitStepper({ limit, onChange }: { limit: number; onChange: (li
     const { colors } = useAppTheme();
     return (
         <View style={styles.stepper}>
-            <Text variant="bodyLarge" aria-live="polite" style={styles.limit}>
-                {t('innings.rules.pitcherLimit', { count: limit })}
-            </Text>
+            <View aria-live="polite" style={styles.limit}>
+                <Text variant="bodyLarge">{t('innings.rules.pitcherLimit', { count: limit })}</Text>
+            </View>
             <IconButton
                 icon="minus-circle-outline"
                 color={colors.primary}

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { CODE_LENGTH, extractCodeDigits } from '../../domain/share';
 import { RADIUS, SPACING } from '../../styles/metrics';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../styles/theme';
 import { Icon, ScrollPage } from '../common';
 import { CodeDigits } from './CodeDigits';
@@ -13,7 +14,7 @@ function NotFoundMessage({ code }: { code: string }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const title = t('share.import.notFound');
-    useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+    useAnnouncement(title);
     return (
         <View role="alert" style={[styles.notFound, { backgroundColor: colors.errorContainer }]}>
             <Icon name="alert-circle-outline" size={20} color={colors.error} />

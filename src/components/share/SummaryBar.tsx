@@ -18,14 +18,11 @@ export function SummaryBar({ summary, children }: SummaryBarProps): ReactElement
         <View style={[styles.bar, { borderTopColor: colors.outlineVariant }]}>
             <BottomBar>
                 <View style={styles.content}>
-                    <Text
-                        aria-live="polite"
-                        variant="labelMedium"
-                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                        style={styles.summary}
-                    >
-                        {summary}
-                    </Text>
+                    <View aria-live="polite">
+                        <Text variant="labelMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.summary}>
+                            {summary}
+                        </Text>
+                    </View>
                     {children}
                 </View>
             </BottomBar>
