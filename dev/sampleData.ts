@@ -35,6 +35,23 @@ const PLAYER_ROWS: [string, Player['positions'], Player['bats'], string, string,
     ['21', ['LF', 'CF'], 'R', 'Ana Diaz', '加藤 杏奈', 'かとう あんな'],
 ];
 
+/** English name, Japanese name and its reading for the second team, which has the numbers and positions of `PLAYER_ROWS`. */
+const DOCKER_NAMES = [
+    ['Owen Park', '松本 拓也', 'まつもと たくや'],
+    ['Luis Vega', '井上 翔', 'いのうえ しょう'],
+    ['Tom Becker', '清水 大輔', 'しみず だいすけ'],
+    ['Ben Carver', '林 健太', 'はやし けんた'],
+    ['Raj Mehta', '斎藤 誠', 'さいとう まこと'],
+    ['Cole Hardy', '山口 亮', 'やまぐち りょう'],
+    ['Nate Ruiz', '池田 直樹', 'いけだ なおき'],
+    ['Jon Abe', '阿部 淳', 'あべ じゅん'],
+    ['Will Frost', '石川 和也', 'いしかわ かずや'],
+    ['Gus Moreno', '前田 剛', 'まえだ つよし'],
+    ['Ian Cho', '藤田 学', 'ふじた まなぶ'],
+    ['Drew Nolan', '岡田 浩二', 'おかだ こうじ'],
+    ['Pete Silva', '村上 隆', 'むらかみ たかし'],
+];
+
 const TEXTS = {
     en: {
         teams: ['Hawks', 'Dockers'],
@@ -51,18 +68,21 @@ const TEXTS = {
 };
 
 function createPlayers(teamId: string, language: Language, createdAt: string): Player[] {
-    return PLAYER_ROWS.map(([jerseyNumber, positions, bats, englishName, japaneseName, nameReading], index) => ({
-        ...PLAYER_DEFAULTS,
-        id: `${teamId}-${index + 1}`,
-        teamId,
-        ...(language === 'ja' ? { name: japaneseName, nameReading } : { name: englishName }),
-        jerseyNumber,
-        positions,
-        bats,
-        tagIds: [...(positions.includes('P') ? ['pitchers'] : []), ...(bats === 'L' ? ['lefties'] : [])],
-        createdAt,
-        updatedAt: createdAt,
-    }));
+    return PLAYER_ROWS.map(([jerseyNumber, positions, bats, ...hawkNames], index) => {
+        const [englishName, japaneseName, nameReading] = teamId === 'hawks' ? hawkNames : DOCKER_NAMES[index];
+        return {
+            ...PLAYER_DEFAULTS,
+            id: `${teamId}-${index + 1}`,
+            teamId,
+            ...(language === 'ja' ? { name: japaneseName, nameReading } : { name: englishName }),
+            jerseyNumber,
+            positions,
+            bats,
+            tagIds: [...(positions.includes('P') ? ['pitchers'] : []), ...(bats === 'L' ? ['lefties'] : [])],
+            createdAt,
+            updatedAt: createdAt,
+        };
+    });
 }
 
 /** Seats the first `batterCount` players at their primary positions; those after the ninth are extra hitters. */

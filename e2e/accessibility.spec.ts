@@ -14,7 +14,9 @@ for (const scene of loadScenes()) {
 
             for (const colorScheme of ['light', 'dark'] as const) {
                 await switchTheme(page, colorScheme);
-                const { violations } = await new AxeBuilder({ page }).analyze();
+                const { violations } = await new AxeBuilder({ page })
+                    .disableRules(scene.isDragging ? ['color-contrast'] : [])
+                    .analyze();
                 const seriousViolations = violations
                     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
                     .flatMap(({ id, nodes }) =>

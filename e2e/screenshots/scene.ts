@@ -23,6 +23,8 @@ export interface Scene {
     path: string;
     /** Limits the scene to one language. */
     language?: Language;
+    /** A finger is down, so the dragged player's origin is dimmed on purpose and contrast is not checked. */
+    isDragging?: boolean;
     /** Derives the stored records from the sample records. */
     getRecords?: (sample: SampleRecords) => SampleRecords;
     /** Runs before the page loads, for example to intercept requests. */

@@ -64,6 +64,7 @@ export const scenes: Scene[] = [
     },
     {
         name: 'editor-drag',
+        isDragging: true,
         path: '/lineup/partial',
         act: async (context) => {
             const touch = await startTouch(context.page, getBenchPlayer(context, 12));

@@ -106,6 +106,20 @@ export const scenes: Scene[] = [
         getRecords: planSecondInning,
         act: tapButtons(({ t }) => [t('gameDay.game.start'), t('gameDay.game.nextInning')]),
     },
+    {
+        name: 'game-innings-tab',
+        ...editSample('everyone', [startGame()]),
+        act: ({ page, t }) => page.getByRole('radio', { name: t('editor.views.innings') }).tap(),
+    },
+    {
+        name: 'game-pitcher-replaced',
+        ...editSample('full', THIRD_INNING),
+        act: tapButtons(({ t, records }) => [
+            t('gameDay.changes.menu'),
+            t('gameDay.changes.pitchingChange'),
+            records.players[9].name,
+        ]),
+    },
     { name: 'game-menu', ...editSample('full', THIRD_INNING), act: tapButtons(({ t }) => [t('editor.more')]) },
     { name: 'game-change-menu', ...editSample('full', THIRD_INNING), act: tapButtons(({ t }) => [t('gameDay.changes.menu')]) },
     {
@@ -125,7 +139,7 @@ export const scenes: Scene[] = [
         act: tapButtons(({ t, records }) => [
             t('gameDay.changes.menu'),
             t('gameDay.changes.several'),
-            t('gameDay.changes.changePosition', { name: records.players[9].name, position: 'DH' }),
+            t('gameDay.changes.changePosition', { name: records.players[22].name, position: 'DH' }),
             t('positions.1B'),
         ]),
     },
