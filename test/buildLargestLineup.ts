@@ -1,4 +1,3 @@
-import { buildFullLineup, buildPlayer, NOW } from './builders';
 import { MAX_RECORDED_RESERVE_COUNT } from '../src/domain/lineup';
 import {
     MAX_INNING,
@@ -9,6 +8,7 @@ import {
     MAX_TITLE_LENGTH,
     type Lineup,
 } from '../src/domain/records';
+import { buildFullLineup, buildPlayer, NOW } from './builders';
 
 function createRange(count: number): number[] {
     return Array.from({ length: count }, (_, index) => index + 1);

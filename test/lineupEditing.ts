@@ -1,6 +1,6 @@
-import { buildRoster, buildTeam, NOW } from './builders';
 import { findInvariantViolations, type AppliedEdit, type EditContext, type LineupEdit } from '../src/domain/lineup';
 import type { Lineup } from '../src/domain/records';
+import { buildRoster, buildTeam, NOW } from './builders';
 
 export function buildEditContext(overrides: Partial<EditContext> = {}): EditContext {
     return { team: buildTeam(), roster: buildRoster(13), now: NOW, ...overrides };

@@ -9,5 +9,3 @@ export const MIN_TABLET_SIZE = 600;
 export const FAB_CLEARANCE = 88;
 /** The largest font scale of text whose container cannot grow, such as a header or a segment. */
 export const COMPACT_FONT_SCALE = 1.2;
-/** The props of a one-line text in such a container. */
-export const COMPACT_TEXT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: COMPACT_FONT_SCALE };

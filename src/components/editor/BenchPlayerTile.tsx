@@ -7,9 +7,12 @@ import type { BenchPlayer } from '../../domain/lineup';
 import { COMPACT_FONT_SCALE } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Icon, Touchable } from '../common';
+import { fitFontSize } from '../field/fitFontSize';
 import { PlayerDisc } from '../field/PlayerDisc';
 
 const DISC_DIAMETER = 46;
+const NAME_WIDTH = 70;
+const MAX_NAME_FONT_SIZE = 14;
 
 function Tile({ name, caption, children }: { name: string; caption: string; children: ReactNode }): ReactElement {
     const { colors } = useAppTheme();
@@ -17,7 +20,7 @@ function Tile({ name, caption, children }: { name: string; caption: string; chil
     return (
         <View style={styles.tile}>
             {children}
-            <Text {...textProps} variant="labelMedium" adjustsFontSizeToFit minimumFontScale={0.8}>
+            <Text {...textProps} variant="labelMedium" style={{ fontSize: fitFontSize(name, NAME_WIDTH, MAX_NAME_FONT_SIZE) }}>
                 {name}
             </Text>
             {/* A no-break space keeps the line's height, so the bench is as tall with or without captions. */}

@@ -57,7 +57,7 @@ export function EditableField({ editor: { lineup, roster }, selection, controlle
                         controller={controller}
                         source={createDragSource(player, position)}
                         isSelected={isSelected}
-                        onDrop={selection.move}
+                        onDrop={selection.applyMove}
                     >
                         {marker}
                     </Draggable>

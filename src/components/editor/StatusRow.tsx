@@ -140,7 +140,7 @@ export function StatusRow({ editor, selection }: { editor: EditorContext; select
     };
     return selection?.source ? (
         <View style={styles.row}>
-            <SelectionStatus editor={editor} source={selection.source} onClear={selection.clear} />
+            <SelectionStatus editor={editor} source={selection.source} onClear={selection.clearSelection} />
         </View>
     ) : (
         <View style={[styles.row, isCoolingDown && styles.inactiveRow]}>

@@ -12,8 +12,8 @@ import { createPickerEdit } from './pickerTarget';
 /** The tap equivalent of dragging: the first tap selects a player, and the second says where the player goes. */
 export interface Selection {
     source: DragSource | null;
-    clear: () => void;
-    move: (move: PlayerMove) => void;
+    clearSelection: () => void;
+    applyMove: (move: PlayerMove) => void;
     pressSpot: (spot: FieldSpot) => void;
     pressBenchPlayer: (player: LineupPlayer) => void;
     pressSlot: (slot: LineupSlot) => void;
@@ -30,7 +30,7 @@ export function useSelection({ lineup, applyEdit, setSheet }: EditorContext): Se
     // Any change to the lineup, such as Undo, ends the selection.
     const source = selected?.lineup === lineup ? selected.source : null;
 
-    function clear(): void {
+    function clearSelection(): void {
         setSelected(null);
     }
 
@@ -40,18 +40,18 @@ export function useSelection({ lineup, applyEdit, setSheet }: EditorContext): Se
         setSelected(isSame ? null : { lineup, source: pressed });
     }
 
-    function move(playerMove: PlayerMove): void {
-        clear();
+    function applyMove(playerMove: PlayerMove): void {
+        clearSelection();
         void applyEdit(movePlayer(playerMove));
     }
 
     return {
         source,
-        clear,
-        move,
+        clearSelection,
+        applyMove,
         pressSpot: ({ position, player }) => {
             if (source && source.from !== position) {
-                move({ playerId: source.playerId, from: source.from, to: position });
+                applyMove({ playerId: source.playerId, from: source.from, to: position });
             } else if (player) {
                 toggleSource(createDragSource(player, position));
             } else {
@@ -60,17 +60,17 @@ export function useSelection({ lineup, applyEdit, setSheet }: EditorContext): Se
         },
         pressBenchPlayer: (player) => {
             if (source?.from) {
-                move({ playerId: player.id, to: source.from });
+                applyMove({ playerId: player.id, to: source.from });
             } else {
                 toggleSource(createDragSource(player));
             }
         },
         pressSlot: ({ order, playerId, position }) => {
-            clear();
+            clearSelection();
             if (!source || source.from) {
                 setSheet(playerId ? { type: 'slotActions', order } : { type: 'picker', target: { type: 'slot', order } });
             } else if (playerId && position && position !== 'EH') {
-                move({ playerId: source.playerId, to: position });
+                applyMove({ playerId: source.playerId, to: position });
             } else {
                 void applyEdit(createPickerEdit({ type: playerId ? 'substitute' : 'slot', order }, source.playerId));
             }

@@ -16,7 +16,7 @@ export function useUndoRedo(lineupId: string): UndoRedo {
     const { haptics } = useAdapters();
     const dispatch = useAppDispatch();
 
-    function runStep(thunk: AppThunk<boolean>, announcement: string): void {
+    function dispatchHistoryStep(thunk: AppThunk<boolean>, announcement: string): void {
         if (dispatch(thunk)) {
             haptics.playTick();
             AccessibilityInfo.announceForAccessibility(announcement);
@@ -26,7 +26,7 @@ export function useUndoRedo(lineupId: string): UndoRedo {
     return {
         canUndo: useAppSelector((state) => selectCanUndo(state, lineupId)),
         canRedo: useAppSelector((state) => selectCanRedo(state, lineupId)),
-        undo: () => runStep(undoEdit(lineupId), t('changes.undone')),
-        redo: () => runStep(redoEdit(lineupId), t('changes.redone')),
+        undo: () => dispatchHistoryStep(undoEdit(lineupId), t('changes.undone')),
+        redo: () => dispatchHistoryStep(redoEdit(lineupId), t('changes.redone')),
     };
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { getBatterIds } from '../../domain/lineup';
 import { BRAND_COLORS } from '../../styles/colors';
-import { COMPACT_TEXT_PROPS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Banner, IconButton, Touchable } from '../common';
+import { Banner, CompactText, IconButton, Touchable } from '../common';
 import type { EditorContext } from '../editor/editorContext';
 import { useGameControls } from './useGameControls';
 
@@ -40,9 +39,9 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
     }
     return (
         <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
-            <Text {...COMPACT_TEXT_PROPS} variant="titleLarge" style={[styles.inning, { color: colors.onPrimaryContainer }]}>
+            <CompactText variant="titleLarge" style={[styles.inning, { color: colors.onPrimaryContainer }]}>
                 {t('gameDay.game.inning', { inning: game.inning })}
-            </Text>
+            </CompactText>
             <IconButton
                 icon={isStandardFormat ? 'swap-horizontal' : 'account-check-outline'}
                 label={t(isStandardFormat ? 'gameDay.changes.menu' : 'gameDay.attendance.title')}
@@ -50,14 +49,14 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
                 onPress={() => setSheet({ type: isStandardFormat ? 'changeMenu' : 'attendance' })}
             />
             <Touchable onPress={end.onPress} style={styles.button}>
-                <Text {...COMPACT_TEXT_PROPS} variant="titleSmall" style={{ color: colors.onPrimaryContainer }}>
+                <CompactText variant="titleSmall" style={{ color: colors.onPrimaryContainer }}>
                     {end.label}
-                </Text>
+                </CompactText>
             </Touchable>
             <Touchable onPress={nextInning.onPress} style={[styles.button, styles.mainButton]}>
-                <Text {...COMPACT_TEXT_PROPS} variant="titleSmall" style={styles.mainLabel}>
+                <CompactText variant="titleSmall" style={styles.mainLabel}>
                     {nextInning.label}
-                </Text>
+                </CompactText>
             </Touchable>
         </View>
     );

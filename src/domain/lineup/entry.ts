@@ -1,4 +1,4 @@
-import { PITCHER_ORDER, type Lineup, type Substitution } from '../records';
+import type { Lineup, Substitution } from '../records';
 import { findSlotByOrder, findSlotByPlayer } from './alignment';
 import type { EditContext, EditMessage, EditResult } from './edit';
 import { createEditMessage, refuseEdit } from './messages';

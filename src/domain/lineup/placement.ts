@@ -63,7 +63,7 @@ function placeDuringGame(lineup: Lineup, context: EditContext, playerId: string,
         const { lineup: reserved, order } = reserveSlot(lineup, position);
         return makeChanges([{ type: 'enter', order, playerId }])(reserved, context);
     }
-    // A pitcher who is also the DH cannot both pitch and field, so that player leaves the mound.
+    // A pitcher who is also the DH cannot both pitch and field, so the move applies to PITCHER_ORDER.
     const order = playerId === lineup.pitcherPlayerId ? PITCHER_ORDER : sourceSlot.order;
     const result = makeChanges([{ type: 'move', order, position }])(lineup, context);
     return result.status === 'applied' && result.lineup.dhMode === lineup.dhMode

@@ -45,7 +45,7 @@ export const gameDay = {
         endTitle: 'End the game?',
         final_one: 'Final · {{count}} inning',
         final_other: 'Final · {{count}} innings',
-        inningCounted: 'Inning {{inning}} counts for {{players}}.',
+        inningCounted: 'Inning {{inning}} counts as played for {{players}}.',
         uncountInning: 'Don’t count',
         whoMoves: 'Who moves',
         bench: 'Bench',

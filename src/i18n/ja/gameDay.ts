@@ -47,7 +47,7 @@ export const gameDay: typeof enGameDay = {
         endTitle: '試合を終了しますか？',
         final_one: '{{count}}回で試合終了',
         final_other: '{{count}}回で試合終了',
-        inningCounted: '{{players}}は{{inning}}回も出場として数えます。',
+        inningCounted: '{{players}}は{{inning}}回も出場扱いです。',
         uncountInning: '数えない',
         whoMoves: '守備が変わる選手',
         bench: '控え',

@@ -24,11 +24,11 @@ import {
     updateSettings,
     type AppStore,
 } from '..';
-import { buildSeed, editLineup, editTitles, LINEUP_ID } from './helpers';
 import { buildFullLineup, buildPlayer, buildRoster, buildTeam } from '../../../test/builders';
 import { createSeededStorage } from '../../../test/createSeededStorage';
 import { isWriteCall, type FakeAsyncStorage } from '../../../test/fakes/asyncStorage';
 import { openStore } from '../../../test/openStore';
+import { buildSeed, editLineup, editTitles, LINEUP_ID } from './helpers';
 
 const SEED = 20270411;
 

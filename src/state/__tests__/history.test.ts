@@ -14,10 +14,10 @@ import {
     undoEdit,
     updatePlayer,
 } from '..';
-import { editLineup, editTitles, getEntryTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 import { buildFullLineup, buildLineup, buildRoster } from '../../../test/builders';
 import { openStore, restartStore } from '../../../test/openStore';
 import { MAX_CACHED_HISTORY_COUNT } from '../history/slice';
+import { editLineup, editTitles, getEntryTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 
 async function openEditedLineup(editCount: number) {
     const { store, storage } = await openSeededStore();

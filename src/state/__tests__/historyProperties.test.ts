@@ -13,10 +13,10 @@ import {
     undoEdit,
     type AppStore,
 } from '..';
-import { buildSeed, editTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 import { createLineupEditArbitrary } from '../../../test/arbitraries/lineupEdits';
 import { openStore, restartStore } from '../../../test/openStore';
 import { MAX_HISTORY_ENTRY_COUNT } from '../../domain/history';
+import { buildSeed, editTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 
 const SEED = 20270410;
 

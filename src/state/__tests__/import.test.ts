@@ -1,9 +1,9 @@
 import { importRecords, loadHistory, retryWrites, selectHistory, selectLineups, selectPlayers, type RecordSet } from '..';
-import { buildSeed, LINEUP_ID } from './helpers';
 import { buildFullLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../test/builders';
 import { createSeededStorage } from '../../../test/createSeededStorage';
 import { isWriteCall } from '../../../test/fakes/asyncStorage';
 import { openStore, restartStore } from '../../../test/openStore';
+import { buildSeed, LINEUP_ID } from './helpers';
 
 const IMPORT_WRITE_COUNT = 4;
 

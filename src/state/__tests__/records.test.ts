@@ -30,9 +30,9 @@ import {
     updateTeam,
     type AppStore,
 } from '..';
-import { editLineup, editTitles, LINEUP_ID, openSeededStore } from './helpers';
 import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../test/builders';
 import { restartStore } from '../../../test/openStore';
+import { editLineup, editTitles, LINEUP_ID, openSeededStore } from './helpers';
 
 const TWO_TEAMS = [buildTeam(), buildTeam({ id: 'team-2', name: 'Owls' })];
 

@@ -19,13 +19,13 @@ import {
     updateSettings,
     updateTeam,
 } from '..';
-import { buildSeed, editTitles, getEntryTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 import { buildLineup, buildTeam } from '../../../test/builders';
 import { buildLargestLineup } from '../../../test/buildLargestLineup';
 import { createSeededStorage } from '../../../test/createSeededStorage';
 import { isWriteCall } from '../../../test/fakes/asyncStorage';
 import { openStore, restartStore } from '../../../test/openStore';
 import { MAX_VALUE_BYTES } from '../persistence/format';
+import { buildSeed, editTitles, getEntryTitles, getTitle, LINEUP_ID, openSeededStore } from './helpers';
 
 const CORRUPT_VALUE = '{"formatVersion":1,"da';
 

@@ -47,8 +47,8 @@ export function restoreEntry(lineupId: string, seq: number): AppThunk<boolean> {
         if (!lineup || !change) {
             return false;
         }
-        const serialize = (value: Lineup): string =>
+        const serializeLineup = (value: Lineup): string =>
             JSON.stringify(lineupSchema.parse({ ...applyLatestNames(value, state.players), updatedAt: lineup.updatedAt }));
-        return serialize(change.snapshot) !== serialize(lineup) && dispatch(commitEarlierState(change));
+        return serializeLineup(change.snapshot) !== serializeLineup(lineup) && dispatch(commitEarlierState(change));
     };
 }

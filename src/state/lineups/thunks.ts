@@ -1,11 +1,11 @@
-import { entryAdded, lineupsDeleted } from './actions';
-import { lineupsSaved, selectLineup } from './slice';
 import { createEditChange, createFirstEntry, createNextEntry, type Change } from '../../domain/history';
 import type { AppliedEdit, EditResult, LineupEdit } from '../../domain/lineup';
 import { lineupSchema, type Lineup } from '../../domain/records';
 import { selectRoster } from '../players/slice';
 import type { AppThunk } from '../store';
 import { assertTeamExists, selectTeam } from '../teams/slice';
+import { entryAdded, lineupsDeleted } from './actions';
+import { lineupsSaved, selectLineup } from './slice';
 
 /** Adds `newLineup` with its history entry 0. Throws if its id exists. */
 export function addLineup(newLineup: Lineup, origin: 'created' | 'duplicated' = 'created'): AppThunk<Lineup> {

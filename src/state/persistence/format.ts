@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { KeyValuePair } from './keyValueStorage';
 import {
     activeShareSchema,
     FORMAT_VERSION,
@@ -13,6 +12,7 @@ import {
     teamSchema,
     type HistoryEntry,
 } from '../../domain/records';
+import type { KeyValuePair } from './keyValueStorage';
 
 // docs/data-formats.md describes the keys and values that this module defines.
 

@@ -1,8 +1,8 @@
+import { getFirstSeq } from '../../domain/history';
+import type { HistoryEntry } from '../../domain/records';
 import { decodeValue, encodePage, getPageKey, historyPageSchema, MAX_SAFE_VALUE_LENGTH, type HistoryIndex } from './format';
 import type { KeyValuePair, KeyValueStorage } from './keyValueStorage';
 import { readValues } from './readValues';
-import { getFirstSeq } from '../../domain/history';
-import type { HistoryEntry } from '../../domain/records';
 
 export const HISTORY_PAGE_SIZE = 10;
 

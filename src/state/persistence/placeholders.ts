@@ -1,5 +1,5 @@
-import type { RecordSet } from './repository';
 import { TEAM_DEFAULTS, type Tag, type Team } from '../../domain/records';
+import type { RecordSet } from './repository';
 
 /** Language-neutral, because it becomes the stored name if the user edits another field of the record. */
 const PLACEHOLDER_NAME = '???';

@@ -1,3 +1,4 @@
+import type { ActiveShare, HistoryEntry, Lineup, Player, Settings, Tag, Team } from '../../domain/records';
 import {
     BATCH_KEY_PREFIX,
     encodePage,
@@ -14,7 +15,6 @@ import type { KeyValuePair, KeyValueStorage } from './keyValueStorage';
 import { readRecords, type ReadProblems } from './readRecords';
 import type { RecordKeys } from './recordKeys';
 import { WriteQueue } from './writeQueue';
-import type { ActiveShare, HistoryEntry, Lineup, Player, Settings, Tag, Team } from '../../domain/records';
 
 type PlainRecordKind = Exclude<RecordKind, 'settings' | 'lineup'>;
 

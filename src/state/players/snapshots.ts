@@ -5,7 +5,7 @@ import type { RootState } from '../store';
 
 /**
  * Returns `lineup` with the last known name and number of each player, deleted or not; `lineup` itself if nothing differs.
- * A guest who was saved to the roster stops being a guest, so that deleting that player removes them from the bench.
+ * A guest who was saved to the roster is removed from `guestPlayerIds`, so that a later deletion removes the player from the bench.
  */
 export function applyLatestNames(lineup: Lineup, { current, deleted }: RootState['players']): Lineup {
     const findRecord = (playerId: string): PlayerSnapshot | undefined => current.entities[playerId] ?? deleted.entities[playerId];

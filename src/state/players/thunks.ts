@@ -1,5 +1,3 @@
-import { playerDeleted, playersSaved, selectPlayer, selectRoster } from './slice';
-import { applyLatestNames } from './snapshots';
 import { PLAYER_DEFAULTS, playerSchema, type Lineup, type Player, type Tag } from '../../domain/records';
 import { importRecords } from '../import/thunks';
 import { lineupsSaved, selectLineups } from '../lineups/slice';
@@ -7,6 +5,8 @@ import { RECORD_SCHEMAS } from '../persistence/format';
 import type { AppThunk } from '../store';
 import { selectTag } from '../tags/slice';
 import { assertTeamExists } from '../teams/slice';
+import { playerDeleted, playersSaved, selectPlayer, selectRoster } from './slice';
+import { applyLatestNames } from './snapshots';
 
 type PlayerFields = Omit<Player, 'id' | 'createdAt' | 'updatedAt'>;
 export type NewPlayer = Pick<Player, 'teamId' | 'name'> & Partial<PlayerFields & Pick<Player, 'id'>>;

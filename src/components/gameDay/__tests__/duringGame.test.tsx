@@ -106,7 +106,7 @@ describe('substitutions', () => {
     it('offers not to count the inning for a pitcher who is replaced before it begins', async () => {
         const editor = await renderEditor(game);
         await pressButtons(['Next inning', /^Pitcher: Noah Kim/, /^Dev Patel/]);
-        expect(screen.getByText('Inning 2 counts for #18 Kim.')).toBeOnTheScreen();
+        expect(screen.getByText('Inning 2 counts as played for #18 Kim.')).toBeOnTheScreen();
 
         await pressButton('Don’t count');
 

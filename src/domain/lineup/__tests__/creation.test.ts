@@ -20,16 +20,19 @@ const details = { title: 'Week 2', gameDate: null, opponent: null, competition: 
 const playedLineup = applyEdits(buildFullLineup(), [startGame(), substitutePlayer({ order: 4, playerId: 'player-12' })]);
 
 describe('createLineup', () => {
-    const create = (lineups: Lineup[]) =>
+    const createNextLineup = (lineups: Lineup[]) =>
         createLineup({ id: 'new', teamId: 'team-1', details, dhMode: true, lineups, roster, now: NOW });
     const everyoneLineup = buildFullLineup(buildRoster(10), { battingFormat: 'everyone' });
 
     it("gives a team's first lineup nine empty slots", () => {
-        expect(create([{ ...everyoneLineup, teamId: 'team-2' }])).toMatchObject({ dhMode: true, slots: buildLineup().slots });
+        expect(createNextLineup([{ ...everyoneLineup, teamId: 'team-2' }])).toMatchObject({
+            dhMode: true,
+            slots: buildLineup().slots,
+        });
     });
 
     it('remembers "Everyone bats", with a slot for each player and no DH', () => {
-        const lineup = create([everyoneLineup, buildLineup({ createdAt: '2026-01-01T00:00:00.000Z' })]);
+        const lineup = createNextLineup([everyoneLineup, buildLineup({ createdAt: '2026-01-01T00:00:00.000Z' })]);
 
         expect([lineup.battingFormat, lineup.slots.length, lineup.dhMode]).toEqual(['everyone', 13, false]);
     });

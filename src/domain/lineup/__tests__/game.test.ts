@@ -200,17 +200,23 @@ describe('substitutions', () => {
 });
 
 describe('re-entry', () => {
-    const enter = (order: number, playerNumber: number) => substitutePlayer({ order, playerId: `player-${playerNumber}` });
+    const enterPlayer = (order: number, playerNumber: number) => substitutePlayer({ order, playerId: `player-${playerNumber}` });
 
     it.each<[string, ReentryRule, LineupEdit[], LineupEdit, string[]]>([
-        ['warns about a starter', 'never', [], enter(4, 4), ['reentryNever']],
-        ['allows a starter in the same slot', 'startersOnce', [], enter(4, 4), []],
-        ['warns about a starter in another slot', 'startersOnce', [], enter(5, 4), ['reentryStartersOnce']],
-        ['warns about a second return', 'startersOnce', [enter(4, 4), enter(4, 13)], enter(4, 4), ['reentryStartersOnce']],
-        ['warns about a substitute', 'startersOnce', [enter(4, 4)], enter(4, 12), ['reentryStartersOnce']],
-        ['allows anyone in any slot', 'free', [enter(4, 4)], enter(5, 12), []],
+        ['warns about a starter', 'never', [], enterPlayer(4, 4), ['reentryNever']],
+        ['allows a starter in the same slot', 'startersOnce', [], enterPlayer(4, 4), []],
+        ['warns about a starter in another slot', 'startersOnce', [], enterPlayer(5, 4), ['reentryStartersOnce']],
+        [
+            'warns about a second return',
+            'startersOnce',
+            [enterPlayer(4, 4), enterPlayer(4, 13)],
+            enterPlayer(4, 4),
+            ['reentryStartersOnce'],
+        ],
+        ['warns about a substitute', 'startersOnce', [enterPlayer(4, 4)], enterPlayer(4, 12), ['reentryStartersOnce']],
+        ['allows anyone in any slot', 'free', [enterPlayer(4, 4)], enterPlayer(5, 12), []],
     ])('%s under the rule "%s"', (_, reentryRule, earlierEdits, edit, expectedKeys) => {
-        const lineup = applyEdits(game, [enter(4, 12), ...earlierEdits]);
+        const lineup = applyEdits(game, [enterPlayer(4, 12), ...earlierEdits]);
 
         const { warnings } = runEdit(lineup, edit, buildEditContext({ team: buildTeam({ reentryRule }) }));
 
