@@ -110,9 +110,9 @@ export function FormatSheet({ editor }: { editor: EditorContext }): ReactElement
             </View>
             {hasExtraHitters && (
                 <View style={styles.stepper}>
-                    <Text variant="labelLarge" aria-live="polite" style={styles.fill}>
-                        {t('gameDay.format.batterCount', { batterCount: slotCount })}
-                    </Text>
+                    <View aria-live="polite" style={styles.fill}>
+                        <Text variant="labelLarge">{t('gameDay.format.batterCount', { batterCount: slotCount })}</Text>
+                    </View>
                     <IconButton
                         icon="minus-circle-outline"
                         color={colors.primary}
