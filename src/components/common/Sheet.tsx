@@ -88,6 +88,7 @@ function OpenSheet({ title, subtitle, onDismiss, footer, children }: SheetProps)
                         </GestureDetector>
                         <ScrollView
                             {...scrollProps}
+                            tabIndex={0}
                             keyboardShouldPersistTaps="handled"
                             style={styles.scroll}
                             contentContainerStyle={styles.content}

@@ -45,15 +45,14 @@ export function BenchPlayerTile({ player, shortName, isExtraHitter, isSelected }
     const captions = [player.isOut && t('editor.out'), isExtraHitter && 'EH', player.isGuest && t('editor.guest')];
     return (
         <Tile name={shortName} caption={captions.find((caption) => caption !== false) ?? player.positions.join(' · ')}>
-            <View style={player.isOut && !isSelected && styles.outDisc}>
-                <PlayerDisc
-                    jerseyNumber={player.jerseyNumber}
-                    diameter={DISC_DIAMETER}
-                    order={player.order}
-                    isSelected={isSelected}
-                    borderColor={colors.outline}
-                />
-            </View>
+            <PlayerDisc
+                isMuted={player.isOut}
+                jerseyNumber={player.jerseyNumber}
+                diameter={DISC_DIAMETER}
+                order={player.order}
+                isSelected={isSelected}
+                borderColor={colors.outline}
+            />
         </Tile>
     );
 }
@@ -74,7 +73,6 @@ export function AddBenchPlayerButton({ onPress }: { onPress: () => void }): Reac
 
 const styles = StyleSheet.create({
     tile: { width: 74, alignItems: 'center', paddingHorizontal: 2 },
-    outDisc: { opacity: 0.6 },
     addDisc: {
         width: DISC_DIAMETER,
         height: DISC_DIAMETER,

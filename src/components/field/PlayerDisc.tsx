@@ -10,6 +10,8 @@ interface PlayerDiscProps {
     /** The batting order in the corner badge. There is no badge for 0, the order of a pitcher who does not bat. */
     order?: number;
     isSelected?: boolean;
+    /** For a player who has left the game. */
+    isMuted?: boolean;
     borderColor?: string;
 }
 
@@ -19,10 +21,12 @@ export function PlayerDisc({
     diameter,
     order,
     isSelected,
+    isMuted,
     borderColor = BRAND_COLORS.white,
 }: PlayerDiscProps): ReactElement {
     const color = isSelected ? BRAND_COLORS.navy : BRAND_COLORS.white;
-    const backgroundColor = isSelected ? BRAND_COLORS.amber : BRAND_COLORS.navy;
+    const restingColor = isMuted ? BRAND_COLORS.slate : BRAND_COLORS.navy;
+    const backgroundColor = isSelected ? BRAND_COLORS.amber : restingColor;
     return (
         <View
             style={[styles.disc, { width: diameter, height: diameter, borderRadius: diameter / 2, backgroundColor, borderColor }]}
