@@ -84,7 +84,7 @@ function Editor({ lineup }: { lineup: Lineup }): ReactElement {
             </View>
             {view === 'innings' && isGameInProgress(lineup) && <StatusRow editor={editor} />}
             {view === 'innings' ? (
-                <InningsTab lineupId={lineup.id} />
+                <InningsTab editor={editor} />
             ) : (
                 <LineupBoard editor={editor} hasField={view === 'field'} hasOrder={view === 'order' || isTablet} />
             )}

@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getBench, getFormat, setFormat } from '../../domain/lineup';
-import type { Lineup, RotationRules } from '../../domain/records';
-import { useLineupEdit } from '../../hooks/useLineupEdit';
-import { selectLineup, selectRoster, selectTeam, useAppSelector } from '../../state';
+import type { RotationRules } from '../../domain/records';
+import { selectTeam, useAppSelector } from '../../state';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
 import { Button, EmptyState } from '../common';
+import type { EditorContext } from '../editor/editorContext';
 import { FairnessBanner } from './FairnessBanner';
 import { PlanActions } from './PlanActions';
 import { PlanGrid } from './PlanGrid';
 import { PlanSheets } from './PlanSheets';
 import { buildPlanView, type PlanSheet } from './planView';
 
-function FormatOffer({ lineup }: { lineup: Lineup }): ReactElement {
+function FormatOffer({ editor: { lineup, applyEdit } }: { editor: EditorContext }): ReactElement {
     const { t } = useTranslation();
-    const applyEdit = useLineupEdit(lineup.id);
     return (
         <EmptyState icon="scale-balance" title={t('innings.otherFormat.title')} message={t('innings.otherFormat.message')}>
             <Button
@@ -28,10 +27,8 @@ function FormatOffer({ lineup }: { lineup: Lineup }): ReactElement {
     );
 }
 
-function Planner({ lineup, rules }: { lineup: Lineup; rules: RotationRules }): ReactElement {
+function Planner({ editor: { lineup, roster, applyEdit }, rules }: { editor: EditorContext; rules: RotationRules }): ReactElement {
     const { t } = useTranslation();
-    const roster = useAppSelector((state) => selectRoster(state, lineup.teamId));
-    const applyEdit = useLineupEdit(lineup.id);
     const [sheet, setSheet] = useState<PlanSheet | null>(null);
     const view = useMemo(() => buildPlanView(lineup, roster, rules), [lineup, roster, rules]);
 
@@ -41,7 +38,7 @@ function Planner({ lineup, rules }: { lineup: Lineup; rules: RotationRules }): R
                 <Button
                     icon="plus"
                     label={t('innings.empty.addPlayers')}
-                    onPress={() => router.push(`/player/new?teamId=${lineup.teamId}`)}
+                    onPress={() => router.navigate(`/player/new?teamId=${lineup.teamId}`)}
                 />
             </EmptyState>
         );
@@ -63,13 +60,13 @@ function Planner({ lineup, rules }: { lineup: Lineup; rules: RotationRules }): R
 }
 
 /** The editor's Innings view: the fairness banner, the grid and the bottom buttons. */
-export function InningsTab({ lineupId }: { lineupId: string }): ReactElement | null {
-    const lineup = useAppSelector((state) => selectLineup(state, lineupId));
-    const rules = useAppSelector((state) => lineup && selectTeam(state, lineup.teamId)?.rotationRules);
-    if (!lineup || !rules) {
+export function InningsTab({ editor }: { editor: EditorContext }): ReactElement | null {
+    const { lineup } = editor;
+    const rules = useAppSelector((state) => selectTeam(state, lineup.teamId)?.rotationRules);
+    if (!rules) {
         return null;
     }
-    return lineup.battingFormat === 'everyone' ? <Planner lineup={lineup} rules={rules} /> : <FormatOffer lineup={lineup} />;
+    return lineup.battingFormat === 'everyone' ? <Planner editor={editor} rules={rules} /> : <FormatOffer editor={editor} />;
 }
 
 const styles = StyleSheet.create({

@@ -36,7 +36,7 @@ export function RulesScreen(): ReactElement {
     if (!team) {
         return <NotFoundScreen />;
     }
-    const addPlayers = { label: t('innings.empty.addPlayers'), onPress: () => router.push(`/player/new?teamId=${id}`) };
+    const addPlayers = { label: t('innings.empty.addPlayers'), onPress: () => router.navigate(`/player/new?teamId=${id}`) };
     const header = (
         <>
             <RuleSwitches team={team} />

@@ -4,8 +4,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { CODE_LENGTH, extractCodeDigits } from '../../domain/share';
-import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Icon, ScrollPage } from '../common';
 import { CodeDigits } from './CodeDigits';

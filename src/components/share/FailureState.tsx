@@ -69,7 +69,7 @@ export function FailureState({ failure, onRetry, alternative }: FailureStateProp
                 <Button
                     label={t('share.useBackup')}
                     variant={alternative ? 'outlined' : 'filled'}
-                    onPress={() => router.push('/backup')}
+                    onPress={() => router.navigate('/backup')}
                 />
             )}
         </EmptyState>

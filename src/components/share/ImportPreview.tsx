@@ -90,7 +90,7 @@ export function ImportPreview({ payload, onRefused }: ImportPreviewProps): React
         }
         setIsImported(true);
         const { lineups } = newRecords;
-        const openAction = { label: t('share.preview.open'), onPress: () => router.push(`/lineup/${lineups[0].id}`) };
+        const openAction = { label: t('share.preview.open'), onPress: () => router.navigate(`/lineup/${lineups[0].id}`) };
         showSnackbar(t('share.preview.imported', { items }), lineups.length === 1 ? openAction : undefined);
         router.dismissTo(lineups.length > 0 ? '/' : '/players');
     }
