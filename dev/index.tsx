@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 
+import { AppRoot } from '../src/AppRoot';
+import { createAppStore, importRecords, loadStoredData, retryWrites, selectTeams } from '../src/state';
 import { browserAdapters } from './adapters';
 import { createSampleRecords } from './sampleData';
 import { enableSimultaneousScrolling, suppressRetargetedClicks } from './touchBehavior';
-import { AppRoot } from '../src/AppRoot';
-import { createAppStore, importRecords, loadStoredData, retryWrites, selectTeams } from '../src/state';
 
 /** Stores the sample teams when the URL has `?sample=en` or `?sample=ja` and no team exists yet. */
 async function loadSampleRecords(): Promise<void> {

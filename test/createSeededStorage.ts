@@ -1,4 +1,3 @@
-import { FakeAsyncStorage } from './fakes/asyncStorage';
 import { createFirstEntry } from '../src/domain/history';
 import { DEFAULT_SETTINGS, type ActiveShare, type Settings } from '../src/domain/records';
 import type { RecordSet } from '../src/state/persistence';
@@ -11,6 +10,7 @@ import {
     type RecordKind,
 } from '../src/state/persistence/format';
 import type { KeyValuePair } from '../src/state/persistence/keyValueStorage';
+import { FakeAsyncStorage } from './fakes/asyncStorage';
 
 export interface StorageSeed extends Partial<RecordSet> {
     shares?: ActiveShare[];

@@ -1,11 +1,11 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { useEffect, type ReactNode } from 'react';
 
+import { DataProviders } from '../src/components/shell/DataProviders';
+import { useAppStore, type AppStore } from '../src/state';
 import { createSeededStorage, type StorageSeed } from './createSeededStorage';
 import { createFakeAdapters, type FakeAdapters } from './fakes/adapters';
 import { flushUpdates } from './interactions';
-import { DataProviders } from '../src/components/shell/DataProviders';
-import { useAppStore, type AppStore } from '../src/state';
 
 interface RenderOptions {
     records?: StorageSeed;

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { Adapters } from '../../src/services/adapters';
+import { createShareApi } from '../../src/services/api/shareApi';
 import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
@@ -7,8 +9,6 @@ import { fileSharing } from './fileSharing';
 import { printer } from './printer';
 import { textRecognizer } from './textRecognizer';
 import { viewCapture } from './viewCapture';
-import type { Adapters } from '../../src/services/adapters';
-import { createShareApi } from '../../src/services/api/shareApi';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 

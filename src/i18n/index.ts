@@ -1,8 +1,8 @@
 import { createInstance, type i18n } from 'i18next';
 
+import type { Language } from '../domain/records';
 import * as english from './en';
 import * as japanese from './ja';
-import type { Language } from '../domain/records';
 
 declare module 'i18next' {
     interface CustomTypeOptions {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { formatDate } from './dates';
 import type { Language, Lineup } from '../domain/records';
+import { formatDate } from './dates';
 
 /** Returns a line such as "Hawks vs Bears · Sat, Apr 10". */
 export function formatLineupSummary(t: TFunction, language: Language, team: string, { opponent, gameDate }: Lineup): string {

@@ -1,5 +1,5 @@
-import type { FieldColors } from './colors';
 import type { OutfielderCount, SpotPosition } from '../domain/positions';
+import type { FieldColors } from './colors';
 
 export interface Point {
     x: number;

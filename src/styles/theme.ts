@@ -1,5 +1,6 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
+import type { Language } from '../domain/records';
 import {
     BRAND_COLORS,
     DARK_COLORS,
@@ -10,7 +11,6 @@ import {
     type Palette,
 } from './colors';
 import { getTypefaces, type Typeface, type Typefaces } from './fonts';
-import type { Language } from '../domain/records';
 
 export interface AppTheme extends MD3Theme {
     colors: MD3Theme['colors'] & Palette;

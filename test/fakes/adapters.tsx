@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Adapters } from '../../src/services/adapters';
+import type { DatePickerProps } from '../../src/services/deviceTypes';
 import { FakeAsyncStorage } from './asyncStorage';
 import { createFakeCamera } from './camera';
 import { createFakePrinter } from './printer';
 import { createFakeShareApi } from './shareApi';
 import { createFakeTextRecognizer } from './textRecognizer';
 import { createFakeViewCapture } from './viewCapture';
-import type { Adapters } from '../../src/services/adapters';
-import type { DatePickerProps } from '../../src/services/deviceTypes';
 
 /** A test chooses a date with `fireEvent(screen.getByTestId('date-picker'), 'select', date)`. */
 function FakeDatePicker(props: DatePickerProps): ReactElement {

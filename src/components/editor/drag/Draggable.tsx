@@ -4,10 +4,10 @@ import { Gesture, GestureDetector, type NativeGesture } from 'react-native-gestu
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { findDropTarget, isLiftFromBench } from './dropTarget';
-import type { DragController, DragSource } from './useDragController';
 import type { PlayerMove } from '../../../domain/lineup';
 import type { Point } from '../../../styles/fieldDrawing';
+import { findDropTarget, isLiftFromBench } from './dropTarget';
+import type { DragController, DragSource } from './useDragController';
 
 const ACTIVATION_DISTANCE = 8;
 const RETURN_SPRING = { duration: 180, dampingRatio: 1 };

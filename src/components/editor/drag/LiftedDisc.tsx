@@ -2,9 +2,9 @@ import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { DragController } from './useDragController';
 import { BRAND_COLORS } from '../../../styles/colors';
 import { PlayerDisc } from '../../field/PlayerDisc';
+import type { DragController } from './useDragController';
 
 const DIAMETER = 58;
 // The disc floats above the finger, which would otherwise hide it.

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { DragSource, DragValues } from './useDragController';
 import { getRosterPosition, type SpotPosition } from '../../../domain/positions';
 import { BRAND_COLORS } from '../../../styles/colors';
 import type { Point } from '../../../styles/fieldDrawing';
+import type { DragSource, DragValues } from './useDragController';
 
 const RING_WIDTH = 3;
 const RING_MARGIN = 6;

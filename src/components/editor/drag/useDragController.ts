@@ -2,12 +2,12 @@ import { useMemo, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useDerivedValue, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import { findDropTarget, type DropTarget, type DropZones } from './dropTarget';
 import { getSpots } from '../../../domain/lineup';
 import type { RosterPosition, SpotPosition } from '../../../domain/positions';
 import type { Lineup } from '../../../domain/records';
 import type { Point } from '../../../styles/fieldDrawing';
 import { getMarkerMetrics, getSpotCenter } from '../../field/fieldLayout';
+import { findDropTarget, type DropTarget, type DropZones } from './dropTarget';
 
 const SNAP_DISTANCE_IN_DIAMETERS = 1.6;
 const NO_ZONES: DropZones = { spots: [], snapDistance: 0, benchTop: Number.MAX_SAFE_INTEGER };
