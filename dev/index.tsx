@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '../src/AppRoot';
 import { createAppStore, importRecords, loadStoredData, retryWrites, selectTeams } from '../src/state';
 import { browserAdapters } from './adapters';
+import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { createSampleRecords } from './sampleData';
 import { enableSimultaneousScrolling, suppressRetargetedClicks } from './touchBehavior';
 
@@ -20,6 +21,7 @@ async function loadSampleRecords(): Promise<void> {
     }
 }
 
+keepCoveredScreensLaidOut();
 enableSimultaneousScrolling();
 suppressRetargetedClicks();
 void loadSampleRecords().then(() => registerRootComponent(() => <AppRoot adapters={browserAdapters} />));
