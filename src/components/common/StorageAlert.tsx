@@ -18,6 +18,7 @@ export function StorageAlert(): ReactElement | null {
     return hasWriteError ? (
         <Banner
             role="alert"
+            hasFixedHeight
             tone="error"
             message={message}
             action={{ label: t('common.retry'), onPress: () => dispatch(retryWrites()) }}

@@ -29,7 +29,7 @@ export const common = {
     storage: {
         loadFailedTitle: 'Your data did not open',
         loadFailedMessage: 'Nothing was changed or deleted. Try again, or restart the app.',
-        writeFailed: 'Your latest changes are not saved yet. Free up storage space and keep the app open.',
+        writeFailed: 'Not saved yet. Keep the app open and free up storage.',
         unreadable_one: '{{count}} saved item could not be opened. It has been kept as it is.',
         unreadable_other: '{{count}} saved items could not be opened. They have been kept as they are.',
         newerFormat: 'Some data was saved by a newer version of Nineup. Update the app to see it.',

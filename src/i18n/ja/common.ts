@@ -35,7 +35,7 @@ export const common: typeof english = {
     storage: {
         loadFailedTitle: 'データを開けませんでした',
         loadFailedMessage: 'データは変更も削除もされていません。再試行するか、アプリを起動し直してください。',
-        writeFailed: '最新の変更を保存できていません。アプリを閉じずに、端末の空き容量を増やしてください。',
+        writeFailed: '未保存です。アプリを閉じずに空き容量を増やしてください。',
         unreadable_one: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
         unreadable_other: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
         newerFormat: '新しいバージョンで保存されたデータがあります。表示するにはアプリを更新してください。',

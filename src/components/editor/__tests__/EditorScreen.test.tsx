@@ -236,7 +236,7 @@ describe('a failed write', () => {
 
         await dragFromBench('player-1', 'P');
 
-        expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
+        expect(screen.getByText(/Not saved yet/)).toBeOnTheScreen();
     });
 
     it('is saved by Try again', async () => {
