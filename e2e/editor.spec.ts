@@ -29,6 +29,16 @@ async function openEditor(page: Page, lineup = buildLineup(), playerCount = 20) 
     await page.goto(`/lineup/${lineup.id}`);
 }
 
+/** The list can be dragged only once it has measured its rows and positioned them absolutely. */
+async function openSortableOrder(page: Page) {
+    await openEditor(page, buildFullLineup());
+    await page.getByRole('radio', { name: 'Order' }).tap();
+    await page
+        .locator('[style*="position: absolute"]', { has: page.getByTestId('reorder-1') })
+        .first()
+        .waitFor();
+}
+
 test('a 13-player roster becomes a lineup by dragging, is changed and restored, and survives a reload', async ({ page }) => {
     const players = buildRoster(13);
     await page.goto('/');
@@ -112,8 +122,7 @@ test.describe('on a 360×640 phone with a 20-player bench', () => {
 });
 
 test('a batter is reordered by the drag handle', async ({ page }) => {
-    await openEditor(page, buildFullLineup());
-    await page.getByRole('radio', { name: 'Order' }).tap();
+    await openSortableOrder(page);
 
     await dragByTouch(page, page.getByTestId('reorder-1'), page.getByTestId('reorder-4'), { holdMs: PRESS_SETTLE_MS });
 
@@ -138,8 +147,7 @@ test.describe('React renders nothing while a finger moves', () => {
 
     test('a batter down the order', async ({ page }) => {
         const getRenderCount = await installRenderCounter(page);
-        await openEditor(page, buildFullLineup());
-        await page.getByRole('radio', { name: 'Order' }).tap();
+        await openSortableOrder(page);
         const touch = await startTouch(page, page.getByTestId('reorder-1'));
         await page.waitForTimeout(PRESS_SETTLE_MS);
         const initialCount = await getRenderCount();
@@ -147,5 +155,7 @@ test.describe('React renders nothing while a finger moves', () => {
         await touch.moveTo(page.getByTestId('reorder-6'));
 
         expect(await getRenderCount()).toBe(initialCount);
+        await touch.release();
+        await expect(getSlot(page, 1)).toHaveAccessibleName(/Sam Okafor/);
     });
 });

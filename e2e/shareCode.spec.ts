@@ -50,8 +50,8 @@ test('a lineup and its players reach another device with new ids', async () => {
     await receiver.reload();
     await receiver.getByRole('button', { name: /^League night/ }).click();
 
-    await expect(receiver.getByRole('button', { name: /^Pitcher: Noah Kim/ })).toBeVisible();
-    await expect(receiver.getByRole('button', { name: /^Designated hitter: Dev Patel/ })).toBeVisible();
+    await expect(receiver.getByRole('button', { name: /^Pitcher: Raj Mehta/ })).toBeVisible();
+    await expect(receiver.getByRole('button', { name: /^Designated hitter: Gus Moreno/ })).toBeVisible();
     expect(await receiver.evaluate(() => JSON.stringify(localStorage))).not.toContain('dockers-');
 });
 

@@ -13,6 +13,9 @@ import { canSubstitute } from './pickerTarget';
 import { SlotRow } from './SlotRow';
 import type { Selection } from './useSelection';
 
+// A drag activates one frame after the touch. The default of 5 points would cancel a finger that is already moving.
+const MAX_ACTIVATION_MOVEMENT = 60;
+
 function getSlotKey({ playerId, order }: LineupSlot): string {
     return playerId ?? `empty:${order}`;
 }
@@ -76,6 +79,7 @@ export function BattingOrder({ editor, selection }: { editor: EditorContext; sel
                         renderItem={({ item }) => renderSlot(item)}
                         customHandle
                         dragActivationDelay={0}
+                        dragActivationFailOffset={MAX_ACTIVATION_MOVEMENT}
                         activeItemScale={1.02}
                         inactiveItemOpacity={1}
                         enableActiveItemSnap={false}
