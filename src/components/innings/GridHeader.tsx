@@ -28,7 +28,6 @@ export function GridHeader({
     const { colors, typefaces } = useAppTheme();
     const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollOffset.get() }] }));
     const innings = Array.from({ length: grid.inningCount }, (_, index) => index + 1);
-    const inningCountText = t('innings.grid.inningCount', { count: grid.inningCount });
 
     return (
         <View style={[styles.header, { borderColor: colors.outlineVariant }]}>
@@ -36,7 +35,7 @@ export function GridHeader({
                 <View style={{ width: layout.nameWidth }} />
             ) : (
                 <Touchable
-                    aria-label={`${inningCountText}: ${t('innings.gameSheet.title')}`}
+                    aria-label={`${t('innings.inningCount', { count: grid.inningCount })}: ${t('innings.gameSheet.title')}`}
                     onPress={() => onOpenSheet({ type: 'game' })}
                     style={[styles.inningCount, { width: layout.nameWidth }]}
                 >
@@ -45,7 +44,7 @@ export function GridHeader({
                         allowFontScaling={false}
                         style={[typefaces.caption, styles.inningCountText, { color: colors.primary }]}
                     >
-                        {inningCountText}
+                        {t('innings.grid.inningCount', { count: grid.inningCount })}
                     </Text>
                     <Icon name="menu-down" size={16} color={colors.primary} />
                 </Touchable>

@@ -71,6 +71,5 @@ export function InningsTab({ editor }: { editor: EditorContext }): ReactElement 
 
 const styles = StyleSheet.create({
     tab: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-    // The narrow margin lets six innings fit a 360-point phone.
-    content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+    content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

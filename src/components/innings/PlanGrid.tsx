@@ -13,6 +13,9 @@ import { GridHeader } from './GridHeader';
 import { getGridLayout, ROW_HEIGHT, TOTAL_COLUMN_WIDTH } from './gridLayout';
 import type { PlanSheet, PlanView, PlanViewRow } from './planView';
 
+/** Below this width, six innings need most of the page margin too. */
+const NARROW_WINDOW_WIDTH = 380;
+
 interface PlanGridProps {
     view: PlanView;
     onOpenSheet: (sheet: PlanSheet) => void;
@@ -69,7 +72,7 @@ export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
     useEffect(scrollToCurrentInning, [scrollToCurrentInning]);
 
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, window.width < NARROW_WINDOW_WIDTH && styles.widenedCard]}>
             <View onLayout={handleLayout}>
                 <GridHeader view={view} layout={layout} scrollOffset={scrollOffset} onOpenSheet={onOpenSheet} />
             </View>
@@ -125,6 +128,7 @@ export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
 
 const styles = StyleSheet.create({
     card: { flexShrink: 1, paddingHorizontal: 0, overflow: 'hidden' },
+    widenedCard: { marginHorizontal: -10 },
     body: { flexDirection: 'row', paddingVertical: SPACING.xs },
     name: { height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: SPACING.xs },
     order: { width: 15 },

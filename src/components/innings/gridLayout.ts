@@ -1,11 +1,10 @@
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../styles/metrics';
 
 export const ROW_HEIGHT = MIN_TOUCH_SIZE;
-export const TOTAL_COLUMN_WIDTH = 30;
+export const TOTAL_COLUMN_WIDTH = 26;
 
-/** Six innings fit a 360-point phone at these two minimums. */
-const MIN_CELL_WIDTH = 40;
-const MIN_NAME_WIDTH = 72;
+/** Six innings of `MIN_TOUCH_SIZE` fit a 360-point phone beside this name width. */
+const MIN_NAME_WIDTH = 64;
 const MAX_NAME_WIDTH = 150;
 const UNSCROLLED_INNING_COUNT = 6;
 
@@ -20,7 +19,7 @@ export function getGridLayout(gridWidth: number, inningCount: number, fontScale:
     const minNameWidth = MIN_NAME_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
     const nameWidth = Math.min(Math.max(spareWidth, minNameWidth), MAX_NAME_WIDTH);
     const inningsWidth = gridWidth - TOTAL_COLUMN_WIDTH - nameWidth;
-    const maxColumnCount = inningsWidth / MIN_CELL_WIDTH;
+    const maxColumnCount = inningsWidth / MIN_TOUCH_SIZE;
     const visibleColumnCount = inningCount <= maxColumnCount ? inningCount : Math.floor(maxColumnCount - 0.5) + 0.5;
     return { nameWidth, cellWidth: inningsWidth / visibleColumnCount };
 }

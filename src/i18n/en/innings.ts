@@ -20,8 +20,8 @@ export const innings = {
     },
     grid: {
         sits: 'Sits',
-        inningCount_one: '{{count}} inning',
-        inningCount_other: '{{count}} innings',
+        inningCount_one: '{{count}} inn.',
+        inningCount_other: '{{count}} inn.',
         benchCount_one: '{{player}} sits {{count}} inning',
         benchCount_other: '{{player}} sits {{count}} innings',
         cell: '{{player}}, inning {{inning}}: {{cell}}',

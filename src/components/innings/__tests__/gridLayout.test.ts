@@ -6,11 +6,15 @@ function countVisibleInnings(gridWidth: number, inningCount: number) {
 }
 
 it('fits six innings on a 360-point phone', () => {
-    expect(countVisibleInnings(342, 6)).toBe(6);
+    expect(countVisibleInnings(354, 6)).toBe(6);
+});
+
+it('keeps a cell as wide as a touch target on a 360-point phone', () => {
+    expect(getGridLayout(354, 6, 1).cellWidth).toBe(44);
 });
 
 it('cuts the last visible inning in half when more follow', () => {
-    expect(countVisibleInnings(342, 9)).toBeCloseTo(5.5);
+    expect(countVisibleInnings(354, 9)).toBeCloseTo(5.5);
 });
 
 it('fits nine innings on a tablet', () => {
