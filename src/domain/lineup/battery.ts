@@ -12,7 +12,7 @@ export function isSameAppearance(first: BatteryAppearance, second: BatteryAppear
 }
 
 /** A pinch hitter or runner inherits the slot's position without playing it. Returns the inning of such an entry, else null. */
-function findPinchInning(lineup: Lineup, playerId: string, position: BatteryPosition): number | null {
+export function findPinchInning(lineup: Lineup, playerId: string, position: BatteryPosition): number | null {
     const entry = findEntrySubstitution(lineup, playerId);
     return entry && entry.kind !== 'substitute' && entry.position === position ? entry.inning : null;
 }

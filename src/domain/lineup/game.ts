@@ -1,6 +1,6 @@
-import { MAX_INNING, type Game, type Lineup } from '../records';
-import { isLineupEmpty } from './alignment';
-import { isSameAppearance, type BatteryAppearance } from './battery';
+import { MAX_INNING, type Game, type InningAssignments, type Lineup } from '../records';
+import { getPlayerIdAtSpot, isLineupEmpty } from './alignment';
+import { findPinchInning, isSameAppearance, type BatteryAppearance } from './battery';
 import type { EditContext, LineupEdit } from './edit';
 import { finishEdit } from './finishEdit';
 import { applyAssignments, getCurrentAssignments } from './innings';
@@ -19,7 +19,13 @@ function getReserves(lineup: Lineup, { roster }: EditContext): BenchPlayer[] {
 
 function completeInning(lineup: Lineup, game: Game, context: EditContext): Game {
     const reserveAssignments = Object.fromEntries(getReserves(lineup, context).map(({ id }) => [id, 'EH' as const]));
-    return { ...game, completedInnings: [...game.completedInnings, { ...getCurrentAssignments(lineup), ...reserveAssignments }] };
+    const assignments: InningAssignments = { ...getCurrentAssignments(lineup), ...reserveAssignments };
+    // A player who batted or ran for the pitcher in this inning holds the slot but has not pitched.
+    const pitcherId = getPlayerIdAtSpot(lineup, 'P');
+    if (pitcherId !== null && findPinchInning(lineup, pitcherId, 'P') === game.inning) {
+        assignments[pitcherId] = 'EH';
+    }
+    return { ...game, completedInnings: [...game.completedInnings, assignments] };
 }
 
 /** Moves the planned column of `inning` from the plan to the field. */

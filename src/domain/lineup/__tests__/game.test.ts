@@ -199,6 +199,14 @@ describe('substitutions', () => {
     });
 });
 
+it('does not record a pinch hitter for the pitcher as having pitched the inning', () => {
+    const pinchHit = substitutePlayer({ order: 1, playerId: 'player-12', kind: 'pinchHitter' });
+
+    const lineup = applyEdits(buildFullLineup(), [startGame(), pinchHit, startNextInning()]);
+
+    expect(lineup.game?.completedInnings[0]['player-12']).toBe('EH');
+});
+
 describe('re-entry', () => {
     const enterPlayer = (order: number, playerNumber: number) => substitutePlayer({ order, playerId: `player-${playerNumber}` });
 
