@@ -1,12 +1,13 @@
 import subprocess
 import sys
-from pathlib import Path
 
 from devtools.databases import SERVER_DIRECTORY
 from tests.helpers import UNLIMITED_ENVIRONMENT
 
 SCHEMATHESIS_COMMAND = [
-    Path(sys.executable).with_name("schemathesis"),
+    sys.executable,
+    "-m",
+    "schemathesis.cli",
     "run",
     SERVER_DIRECTORY / "openapi.json",
     "--seed=1",
