@@ -1,6 +1,7 @@
 import type { Game, Lineup } from '../records';
 import { findSlotByPosition, getPlayerIdAtSpot } from './alignment';
-import { findEntrySubstitution, getCurrentSubstitutions, getStartingAlignment } from './substitutionLog';
+import { getStartingAlignment } from './starters';
+import { findEntrySubstitution, getCurrentSubstitutions } from './substitutionLog';
 
 export type BatteryAppearance = Game['batteryAppearances'][number];
 export type BatteryPosition = BatteryAppearance['position'];

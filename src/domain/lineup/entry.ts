@@ -5,7 +5,7 @@ import { createEditMessage, refuseEdit } from './messages';
 import { formatPlayerLabel } from './playerNames';
 import { getPlayerLabel, resolvePlayer } from './players';
 import { setSlotPlayer } from './slots';
-import { findEntrySubstitution, getOutPlayerIds, getSlotSubstitutions } from './substitutionLog';
+import { findEntrySubstitution, findLastRecordedPlayerId, getOutPlayerIds } from './substitutionLog';
 
 export type SubstitutionKind = Substitution['kind'];
 
@@ -34,11 +34,7 @@ export function refuseNonBenchPlayer(lineup: Lineup, context: EditContext, playe
 
 /** Returns the player of slot `order` or, for a slot that was emptied during the game, the player who left it. */
 function findOutgoingPlayerId(lineup: Lineup, order: number): string | null {
-    const playerId = findSlotByOrder(lineup, order)?.playerId ?? null;
-    if (playerId !== null || !lineup.game) {
-        return playerId;
-    }
-    return getSlotSubstitutions(lineup, order).at(-1)?.inPlayerId ?? findSlotByOrder(lineup.game.starters, order)?.playerId ?? null;
+    return findSlotByOrder(lineup, order)?.playerId ?? findLastRecordedPlayerId(lineup, order);
 }
 
 /** Puts a player in a slot and logs the substitution, unless the player replaces nobody. */

@@ -4,6 +4,7 @@ import type { EditContext, EditMessage, EditResult } from './edit';
 import { refuseEdit, UNCHANGED } from './messages';
 import { normalizeLineup } from './normalize';
 import { getPlayerLabel } from './players';
+import { logUnrecordedEntries } from './substitutionLog';
 import { getDuplicatePlayerIds } from './validation';
 
 /** The last step of every edit: turns the change from `previous` to `next` into a result whose lineup is ready to save. */
@@ -22,9 +23,10 @@ export function finishEdit(
     if (duplicateId) {
         return refuseEdit('duplicatePlayer', { player: getPlayerLabel(next, roster, duplicateId) });
     }
-    if (next.substitutions.length > MAX_SUBSTITUTION_COUNT) {
+    const recorded = recordBatteryAppearances(previous, logUnrecordedEntries(next, now));
+    if (recorded.substitutions.length > MAX_SUBSTITUTION_COUNT) {
         return refuseEdit('substitutionLimit', { limit: MAX_SUBSTITUTION_COUNT });
     }
-    const lineup = { ...normalizeLineup(recordBatteryAppearances(previous, next), roster), updatedAt: now };
+    const lineup = { ...normalizeLineup(recorded, roster), updatedAt: now };
     return { status: 'applied', lineup, description, warnings };
 }

@@ -6,7 +6,7 @@ import { finishEdit } from './finishEdit';
 import { applyAssignments, getCurrentAssignments } from './innings';
 import { createEditMessage, describeChange, refuseEdit, UNCHANGED } from './messages';
 import { getBench, getPlayerLabel, type BenchPlayer } from './players';
-import { getStartingAlignment } from './substitutionLog';
+import { getStartingAlignment } from './starters';
 
 /** Keeps a lineup with `MAX_INNING` completed innings under the 1 MB limit of a stored value, whatever the roster's size. */
 export const MAX_RECORDED_RESERVE_COUNT = 100;
@@ -25,7 +25,8 @@ function completeInning(lineup: Lineup, game: Game, context: EditContext): Game 
     if (pitcherId !== null && findPinchInning(lineup, pitcherId, 'P') === game.inning) {
         assignments[pitcherId] = 'EH';
     }
-    return { ...game, completedInnings: [...game.completedInnings, assignments] };
+    // A player who filled an open slot and completes an inning stays on the record, whatever later happens to the slot.
+    return { ...game, starters: getStartingAlignment(lineup), completedInnings: [...game.completedInnings, assignments] };
 }
 
 /** Moves the planned column of `inning` from the plan to the field. */

@@ -18,5 +18,6 @@ export { fillSlot, movePlayer, reorderBatter, substitutePlayer, type PlayerMove 
 export * from './playerNames';
 export * from './players';
 export * from './references';
-export * from './substitutionLog';
+export * from './starters';
+export { findEntrySubstitution, getCurrentSubstitutions, getOutPlayerIds, getSlotSubstitutions } from './substitutionLog';
 export * from './validation';

@@ -1,5 +1,5 @@
-import type { Alignment, Lineup, Substitution } from '../records';
-import { findSlotByPosition, getLineupPlayerIds, isSpotPosition } from './alignment';
+import type { Lineup, Substitution } from '../records';
+import { findSlotByOrder, getLineupPlayerIds, getSlotsWithPitcher } from './alignment';
 
 /** Once the game has started, earlier substitutions are left out: their incoming players are the starters. */
 export function getCurrentSubstitutions({ game, substitutions }: Lineup): Substitution[] {
@@ -33,25 +33,22 @@ export function getOutPlayerIds(lineup: Lineup): Set<string> {
     return playerIds;
 }
 
-/** Returns the starters, with each slot that was first filled during the game holding its first batter, such as a late arrival. */
-export function getStartingAlignment(lineup: Lineup): Alignment {
+/** Returns the player whom the game's record has last in slot `order`: the newest substitute, or else the starter. */
+export function findLastRecordedPlayerId(lineup: Lineup, order: number): string | null {
     if (!lineup.game) {
-        return { dhMode: lineup.dhMode, slots: lineup.slots, pitcherPlayerId: lineup.pitcherPlayerId };
+        return null;
     }
-    const { starters } = lineup.game;
-    const starterIds = getLineupPlayerIds(starters);
-    const slots = [...starters.slots, ...lineup.slots.slice(starters.slots.length)].map((slot, index) => {
-        const startingSlot = starters.slots.at(index);
-        if (startingSlot?.playerId) {
-            return startingSlot;
-        }
-        const playerId = getSlotSubstitutions(lineup, slot.order).at(0)?.outPlayerId ?? lineup.slots.at(index)?.playerId;
-        const position = startingSlot?.position ?? null;
-        const currentPosition = lineup.slots.at(index)?.position ?? null;
-        const isOpenAtStart = isSpotPosition(currentPosition) && !findSlotByPosition(starters, currentPosition);
-        return playerId && !starterIds.includes(playerId)
-            ? { order: slot.order, playerId, position: position ?? (isOpenAtStart ? currentPosition : 'EH') }
-            : { order: slot.order, playerId: null, position };
+    return getSlotSubstitutions(lineup, order).at(-1)?.inPlayerId ?? findSlotByOrder(lineup.game.starters, order)?.playerId ?? null;
+}
+
+/** Logs a substitution for each slot whose player differs from its record, as after a format change during the game. */
+export function logUnrecordedEntries(lineup: Lineup, now: string): Lineup {
+    const inning = lineup.game?.inning ?? null;
+    const substitutions = getSlotsWithPitcher(lineup).flatMap(({ order, playerId: inPlayerId, position }): Substitution[] => {
+        const outPlayerId = findLastRecordedPlayerId(lineup, order);
+        return inPlayerId === null || outPlayerId === null || inPlayerId === outPlayerId
+            ? []
+            : [{ order, outPlayerId, inPlayerId, position, kind: 'substitute', inning, at: now }];
     });
-    return { ...starters, slots };
+    return { ...lineup, substitutions: [...lineup.substitutions, ...substitutions] };
 }
