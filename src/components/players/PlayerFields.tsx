@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Controller, FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { findPlayerByNumber } from '../../domain/players';
-import { MAX_NAME_LENGTH, playerSchema, type Player } from '../../domain/records';
+import { MAX_NAME_LENGTH, type Player } from '../../domain/records';
 import { selectRoster, selectTeams, useAppSelector } from '../../state';
-import { SPACING } from '../../styles/metrics';
-import { Banner, SegmentedControl, TextField } from '../common';
-import { FormSection, MoreDetails } from '../forms';
+import { Banner, TextField } from '../common';
+import { MoreDetails } from '../forms';
 import { TeamField } from '../teams/TeamField';
+import { HandField } from './HandField';
+import { NameAndNumberFields } from './NameAndNumberFields';
 import { PositionsField } from './PositionsField';
 import { TagsField } from './TagsField';
 import type { PlayerForm } from './usePlayerForm';
@@ -38,24 +38,6 @@ function RepeatedNumberWarning({ form: { control }, player }: PlayerFieldsProps)
     );
 }
 
-function HandField({ form: { control }, name }: { form: PlayerForm; name: 'bats' | 'throws' }): ReactElement {
-    const { t } = useTranslation();
-    const label = t(`players.form.${name}`);
-    const hands = [null, ...playerSchema.shape[name].unwrap().options];
-    const options = hands.map((hand) => ({ value: hand, label: t(`players.form.hands.${hand ?? 'none'}`) }));
-    return (
-        <FormSection title={label}>
-            <Controller
-                control={control}
-                name={name}
-                render={({ field }) => (
-                    <SegmentedControl label={label} options={options} value={field.value} onChange={field.onChange} />
-                )}
-            />
-        </FormSection>
-    );
-}
-
 export function PlayerFields({ form, player }: PlayerFieldsProps): ReactElement {
     const { t } = useTranslation();
     const teams = useAppSelector(selectTeams);
@@ -64,27 +46,7 @@ export function PlayerFields({ form, player }: PlayerFieldsProps): ReactElement 
 
     return (
         <FormProvider {...form}>
-            <View style={styles.identity}>
-                <TextField
-                    control={control}
-                    name="name"
-                    label={t('players.form.name')}
-                    lengthLimit={MAX_NAME_LENGTH}
-                    autoFocus={!player}
-                    autoCapitalize="words"
-                    returnKeyType="next"
-                    submitBehavior="submit"
-                    onSubmitEditing={() => form.setFocus('jerseyNumber')}
-                    style={styles.name}
-                />
-                <TextField
-                    control={control}
-                    name="jerseyNumber"
-                    label={t('players.form.number')}
-                    inputMode="numeric"
-                    style={styles.number}
-                />
-            </View>
+            <NameAndNumberFields autoFocus={!player} />
             <RepeatedNumberWarning form={form} player={player} />
             <Controller
                 control={control}
@@ -97,8 +59,8 @@ export function PlayerFields({ form, player }: PlayerFieldsProps): ReactElement 
                 name="tagIds"
                 render={({ field }) => <TagsField tagIds={field.value} onChange={field.onChange} />}
             />
-            <HandField form={form} name="bats" />
-            <HandField form={form} name="throws" />
+            <HandField name="bats" />
+            <HandField name="throws" />
             <MoreDetails isInitiallyExpanded={Boolean(player?.nameReading)} hasError={Boolean(errors.nameReading)}>
                 <TextField
                     control={control}
@@ -110,9 +72,3 @@ export function PlayerFields({ form, player }: PlayerFieldsProps): ReactElement 
         </FormProvider>
     );
 }
-
-const styles = StyleSheet.create({
-    identity: { flexDirection: 'row', gap: SPACING.md },
-    name: { flex: 1 },
-    number: { width: 118 },
-});

@@ -4,8 +4,7 @@ import type { z } from 'zod';
 
 import { PLAYER_DEFAULTS, playerSchema, type Player, type Team } from '../../domain/records';
 import type { AppThunk, NewPlayer } from '../../state';
-import { findOrCreateTeamId } from '../common';
-import { createTeamChoice, teamChoiceSchema } from '../teams/TeamField';
+import { createTeamChoice, resolveTeamId, teamChoiceSchema } from '../teams/TeamField';
 
 const playerFormSchema = playerSchema
     .pick({ name: true, nameReading: true, jerseyNumber: true, positions: true, bats: true, throws: true, tagIds: true })
@@ -24,5 +23,5 @@ export function usePlayerForm(team: Team | undefined, player?: Player): PlayerFo
 
 /** Converts submitted values to player fields, creating the team if the form names a new one. */
 export function resolvePlayerFields({ teamId, teamName, ...fields }: PlayerFormValues): AppThunk<NewPlayer> {
-    return (dispatch) => ({ ...fields, teamId: teamId ?? dispatch(findOrCreateTeamId(teamName)) });
+    return (dispatch) => ({ ...fields, teamId: dispatch(resolveTeamId({ teamId, teamName })) });
 }

@@ -9,13 +9,14 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 import { createPlayers, selectRoster, selectTags, selectTeam, useAppSelector, useAppStore } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { ActionSheet, Banner, Button, HeaderButton, Screen, Sheet, TeamPicker } from '../common';
+import { ActionSheet, Banner, Button, HeaderButton, Screen, Sheet } from '../common';
 import { ColumnsSheet } from './ColumnsSheet';
 import { PhotoPanel } from './PhotoPanel';
 import { ProblemNotice } from './ProblemNotice';
 import { TargetTeamCard } from './ReviewSummary';
 import { ReviewTable } from './ReviewTable';
 import { RowDetailsSheet } from './RowDetailsSheet';
+import { TargetTeamSheet } from './TargetTeamSheet';
 import { useReviewGuard } from './useReviewGuard';
 import { useRosterSources, type RosterSource } from './useRosterSources';
 
@@ -133,17 +134,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
                 />
             </View>
 
-            {sheet === 'team' && (
-                <Sheet title={t('rosterImport.review.chooseTeam')} onDismiss={closeSheet}>
-                    <TeamPicker
-                        teamId={teamId}
-                        onChange={(chosenTeamId) => {
-                            onChangeTeam(chosenTeamId);
-                            closeSheet();
-                        }}
-                    />
-                </Sheet>
-            )}
+            {sheet === 'team' && <TargetTeamSheet teamId={teamId} onChange={onChangeTeam} onDismiss={closeSheet} />}
             {sheet === 'columns' && (
                 <ColumnsSheet
                     table={review.table}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { playerSchema } from '../../domain/records';
 import type { ReviewRow } from '../../domain/roster/review';
 import type { RosterRow } from '../../domain/roster/types';
-import { SegmentedControl, TextField } from '../common';
-import { FormSection, FormSheet } from '../forms';
+import { TextField } from '../common';
+import { FormSheet } from '../forms';
+import { HandField } from '../players/HandField';
 
 interface RowDetailsSheetProps {
     row: ReviewRow;
@@ -17,11 +17,9 @@ interface RowDetailsSheetProps {
 /** Edits the fields that have no cell in the table. The table validates them, as it does the cells. */
 export function RowDetailsSheet({ row, onSave, onDismiss }: RowDetailsSheetProps): ReactElement {
     const { t } = useTranslation();
-    const {
-        control,
-        handleSubmit,
-        formState: { isDirty, dirtyFields },
-    } = useForm({ defaultValues: row.values });
+    const form = useForm({ defaultValues: row.values });
+    const { control, handleSubmit } = form;
+    const { isDirty, dirtyFields } = form.formState;
 
     const submit = handleSubmit((values) => {
         if (isDirty) {
@@ -45,25 +43,10 @@ export function RowDetailsSheet({ row, onSave, onDismiss }: RowDetailsSheetProps
                 label={t('rosterImport.roles.tags')}
                 placeholder={t('rosterImport.details.tagsPlaceholder')}
             />
-            {(['bats', 'throws'] as const).map((name) => (
-                <FormSection key={name} title={t(`rosterImport.roles.${name}`)}>
-                    <Controller
-                        control={control}
-                        name={name}
-                        render={({ field }) => (
-                            <SegmentedControl
-                                label={t(`rosterImport.roles.${name}`)}
-                                options={[null, ...playerSchema.shape[name].unwrap().options].map((hand) => ({
-                                    value: hand,
-                                    label: t(`players.form.hands.${hand ?? 'none'}`),
-                                }))}
-                                value={field.value}
-                                onChange={field.onChange}
-                            />
-                        )}
-                    />
-                </FormSection>
-            ))}
+            <FormProvider {...form}>
+                <HandField name="bats" />
+                <HandField name="throws" />
+            </FormProvider>
         </FormSheet>
     );
 }

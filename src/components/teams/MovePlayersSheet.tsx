@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { Team } from '../../domain/records';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { moveAllPlayers, selectRoster, selectTeams, useAppDispatch, useAppSelector } from '../../state';
-import { findOrCreateTeamId } from '../common';
 import { FormSheet } from '../forms';
-import { createTeamChoice, teamChoiceSchema, TeamField } from './TeamField';
+import { createTeamChoice, resolveTeamId, teamChoiceSchema, TeamField } from './TeamField';
 
 interface MovePlayersSheetProps {
     sourceTeam: Team;
@@ -24,14 +23,14 @@ export function MovePlayersSheet({ sourceTeam, onMoved, onDismiss }: MovePlayers
     const players = t('common.playerCount', { count: useAppSelector((state) => selectRoster(state, sourceTeam.id).length) });
     const form = useForm({ resolver: zodResolver(teamChoiceSchema), defaultValues: createTeamChoice(otherTeams[0]) });
 
-    const movePlayers = form.handleSubmit(({ teamId, teamName }) => {
-        const targetTeamId = teamId ?? dispatch(findOrCreateTeamId(teamName));
+    const movePlayers = form.handleSubmit((choice) => {
+        const targetTeamId = dispatch(resolveTeamId(choice));
         if (targetTeamId === sourceTeam.id) {
             form.setError('teamName', { message: t('teams.move.sameTeam') });
             return;
         }
         dispatch(moveAllPlayers(sourceTeam.id, targetTeamId));
-        showSnackbar(t('teams.move.done', { players, team: teamName }));
+        showSnackbar(t('teams.move.done', { players, team: choice.teamName }));
         onDismiss();
         onMoved?.();
     });

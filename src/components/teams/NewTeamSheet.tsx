@@ -4,14 +4,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH } from '../../domain/records';
+import { MAX_NAME_LENGTH, type Team } from '../../domain/records';
 import { useRunOnce } from '../../hooks/useRunOnce';
 import { createTeam, useAppDispatch } from '../../state';
 import { TextField } from '../common';
 import { FormSheet } from '../forms';
 import { useTeamNameSchema } from './useTeamNameSchema';
 
-export function NewTeamSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
+interface NewTeamSheetProps {
+    onCreated?: (team: Team) => void;
+    onDismiss: () => void;
+}
+
+export function NewTeamSheet({ onCreated, onDismiss }: NewTeamSheetProps): ReactElement {
     const { t } = useTranslation();
     const runOnce = useRunOnce();
     const dispatch = useAppDispatch();
@@ -20,15 +25,16 @@ export function NewTeamSheet({ onDismiss }: { onDismiss: () => void }): ReactEle
 
     const submitTeam = handleSubmit(
         runOnce(({ name }) => {
-            dispatch(createTeam(name));
+            const team = dispatch(createTeam(name));
+            onCreated?.(team);
             onDismiss();
         })
     );
 
     return (
         <FormSheet
-            title={t('common.teamPicker.newTeam')}
-            submitLabel={t('common.teamPicker.add')}
+            title={t('teams.new')}
+            submitLabel={t('teams.add')}
             isDirty={formState.isDirty}
             onSubmit={submitTeam}
             onDismiss={onDismiss}
@@ -36,7 +42,7 @@ export function NewTeamSheet({ onDismiss }: { onDismiss: () => void }): ReactEle
             <TextField
                 control={control}
                 name="name"
-                label={t('common.teamPicker.teamName')}
+                label={t('teams.name')}
                 lengthLimit={MAX_NAME_LENGTH}
                 autoFocus
                 autoCapitalize="words"

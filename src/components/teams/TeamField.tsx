@@ -3,8 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { findByName } from '../../domain/players';
 import { idSchema, MAX_NAME_LENGTH, teamSchema, type Team } from '../../domain/records';
-import { TeamChips, TextField } from '../common';
+import { createTeam, selectTeams, type AppThunk } from '../../state';
+import { Chip, ChipGroup, TextField } from '../common';
 import { FormSection } from '../forms';
 
 /** A null `teamId` stands for a team named `teamName`, which is created only when the form is submitted. */
@@ -14,6 +16,11 @@ export type TeamChoice = z.infer<typeof teamChoiceSchema>;
 
 export function createTeamChoice(team: Team | undefined): TeamChoice {
     return { teamId: team?.id ?? null, teamName: team?.name ?? '' };
+}
+
+/** Returns the id of the chosen team. A `teamName` that no team has creates one. */
+export function resolveTeamId({ teamId, teamName }: TeamChoice): AppThunk<string> {
+    return (dispatch, getState) => teamId ?? (findByName(selectTeams(getState()), teamName) ?? dispatch(createTeam(teamName))).id;
 }
 
 /** Edits the `TeamChoice` values of the enclosing `FormProvider`. With no `teams`, it shows only the name field. */
@@ -33,7 +40,7 @@ export function TeamField({ teams }: { teams: Team[] }): ReactElement {
         <TextField
             control={control}
             name="teamName"
-            label={t('common.teamPicker.teamName')}
+            label={t('teams.name')}
             lengthLimit={MAX_NAME_LENGTH}
             autoFocus={teams.length > 0}
             autoCapitalize="words"
@@ -44,13 +51,24 @@ export function TeamField({ teams }: { teams: Team[] }): ReactElement {
     }
     return (
         <FormSection title={t('teams.team')}>
-            <TeamChips
-                teams={teams}
-                teamId={teamId}
-                isCreating={teamId === null}
-                onSelect={chooseTeam}
-                onCreate={() => chooseTeam()}
-            />
+            <ChipGroup>
+                {teams.map((team) => (
+                    <Chip
+                        key={team.id}
+                        role="radio"
+                        label={team.name}
+                        isSelected={team.id === teamId}
+                        onPress={() => chooseTeam(team)}
+                    />
+                ))}
+                <Chip
+                    role="radio"
+                    icon="plus"
+                    label={t('teams.new')}
+                    isSelected={teamId === null}
+                    onPress={() => teamId !== null && chooseTeam()}
+                />
+            </ChipGroup>
             {teamId === null && nameField}
         </FormSection>
     );

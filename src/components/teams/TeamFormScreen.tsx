@@ -36,7 +36,7 @@ function TeamForm({ team }: { team: Team }): ReactElement {
     return (
         <Screen title={t('teams.form.title')} subtitle={team.name}>
             <ScrollPage footer={<Button label={t('common.save')} onPress={() => saveTeam()} style={styles.saveButton} />}>
-                <TextField {...nameProps} name="name" label={t('common.teamPicker.teamName')} />
+                <TextField {...nameProps} name="name" label={t('teams.name')} />
                 <FormSection title={t('teams.form.reentry')} hint={t('teams.form.reentryHint')}>
                     <Card role="radiogroup" aria-label={t('teams.form.reentry')}>
                         {reentryRuleSchema.options.map((rule) => (

@@ -46,7 +46,7 @@ export function TeamsSection(): ReactElement {
                 {teams.map((team) => (
                     <TeamRow key={team.id} team={team} onPress={() => setSheet({ kind: 'menu', team })} />
                 ))}
-                <ListRow icon="plus" title={t('common.teamPicker.newTeam')} onPress={() => setSheet({ kind: 'new' })} />
+                <ListRow icon="plus" title={t('teams.new')} onPress={() => setSheet({ kind: 'new' })} />
             </Card>
             {sheet?.kind === 'new' && <NewTeamSheet onDismiss={closeSheet} />}
             {sheet?.kind === 'menu' && (
