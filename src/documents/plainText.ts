@@ -1,3 +1,4 @@
+import { formatMatchup } from '../i18n/lineupSummary';
 import { joinDetails, type OrderRow, type OutputModel, type OutputPlayer } from './outputModel';
 
 const BLANK = '—';
@@ -22,7 +23,7 @@ export function formatPlainText(model: OutputModel): string {
     const { t, teamName, opponent, bench } = model;
     const sections = [
         [
-            opponent === '' ? teamName : t('common.matchup', { team: teamName, opponent }),
+            formatMatchup(t, teamName, opponent),
             joinDetails(model.title, model.fullDate),
             joinDetails(model.competition, model.venue),
         ],

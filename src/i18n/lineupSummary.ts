@@ -3,8 +3,13 @@ import type { TFunction } from 'i18next';
 import type { Language, Lineup } from '../domain/records';
 import { formatDate } from './dates';
 
+/** Returns "Hawks vs Bears", or `team` alone when `opponent` is null or empty. */
+export function formatMatchup(t: TFunction, team: string, opponent: string | null): string {
+    return opponent ? t('common.matchup', { team, opponent }) : team;
+}
+
 /** Returns a line such as "Hawks vs Bears · Sat, Apr 10". */
 export function formatLineupSummary(t: TFunction, language: Language, team: string, { opponent, gameDate }: Lineup): string {
-    const matchup = opponent ? t('common.matchup', { team, opponent }) : team;
+    const matchup = formatMatchup(t, team, opponent);
     return gameDate ? `${matchup} · ${formatDate(gameDate, 'weekdayMonthDay', language)}` : matchup;
 }
