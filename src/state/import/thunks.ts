@@ -1,5 +1,5 @@
 import { createFirstEntry } from '../../domain/history';
-import { lineupSchema, playerSchema, tagSchema, teamSchema } from '../../domain/records';
+import { playerSchema, tagSchema } from '../../domain/records';
 import { selectLineup } from '../lineups/slice';
 import { batchAdded } from '../persistence/actions';
 import type { RecordSet } from '../persistence/repository';
@@ -30,14 +30,16 @@ function assertReferences(state: RootState, { teams, tags, players, lineups }: R
     }
 }
 
-/** Adds all of `newRecords` or none. Throws if one is invalid or too large, has an existing id, or refers to no team or tag. */
+/**
+ * Adds all of `newRecords` or none. Throws if a tag or player is invalid, or if a record is too large, has an existing id, or
+ * refers to no team or tag. Teams and lineups must be valid already, as those from `parseEnvelope` are.
+ */
 export function importRecords(newRecords: RecordSet): AppThunk<RecordSet> {
     return (dispatch, getState, { repository, generateId }) => {
         const records: RecordSet = {
-            teams: newRecords.teams.map((team) => teamSchema.parse(team)),
+            ...newRecords,
             tags: newRecords.tags.map((tag) => tagSchema.parse(tag)),
             players: newRecords.players.map((player) => playerSchema.parse(player)),
-            lineups: newRecords.lineups.map((lineup) => lineupSchema.parse(lineup)),
         };
         assertNewIds(getState(), records);
         assertReferences(getState(), records);
