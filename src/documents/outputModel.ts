@@ -10,7 +10,7 @@ import {
     getSlotSubstitutions,
     getSlotsWithPitcher,
     getSpots,
-    getStartingAlignment,
+    getStartingSlots,
     resolvePlayer,
     type BatteryPosition,
     type LineupPlayer,
@@ -141,15 +141,6 @@ function buildStarterRow(source: OutputSource, slot: LineupSlot): StarterRow {
         positionLabel: formatLabel(position, labelStyle),
     };
     return { ...buildOrderRow(source, slot), ...record, substitutes };
-}
-
-/** A DH that was turned on during the game adds a pitcher row, once that pitcher has a substitute to print. */
-function getStartingSlots(lineup: Lineup): LineupSlot[] {
-    const starters = getStartingAlignment(lineup);
-    const relievedPitcherId = lineup.game && getSlotSubstitutions(lineup, PITCHER_ORDER).at(0)?.outPlayerId;
-    return getSlotsWithPitcher(
-        relievedPitcherId && !starters.dhMode ? { ...starters, dhMode: true, pitcherPlayerId: relievedPitcherId } : starters
-    );
 }
 
 function listPlayersAt({ lineup, roster }: OutputSource, position: BatteryPosition): OutputPlayer[] {

@@ -38,7 +38,7 @@ export type Output = FileOutput | { format: 'text'; text: string };
 /** An image has this many pixels for each drawing unit. */
 export const IMAGE_SCALE = 2;
 const IMAGE_WIDTH = 540;
-const FIELD_IMAGE_HEIGHT = 675;
+const FIELD_IMAGE_SIZE = { width: IMAGE_WIDTH, height: 675 };
 const IMAGE_MARGIN = 24;
 const PAGE_MARGIN = 36;
 const SCORESHEET_MARGIN = 22;
@@ -54,82 +54,58 @@ export function getDocumentIds({ battingFormat }: Pick<Lineup, 'battingFormat'>,
     ];
 }
 
-function createDrawing(size: Pick<Box, 'width' | 'height'>, margin: number, draw: (box: Box) => Shape[]): Drawing {
-    return { ...size, background: PRINT_COLORS.paper, shapes: draw(insetBox({ x: 0, y: 0, ...size }, margin)) };
-}
+type Size = Pick<Box, 'width' | 'height'>;
 
 /** The height is a multiple of 6 pixels, so that it is a whole number of points on 2× and 3× screens. */
-function getImageSize(contentHeight: number): Pick<Box, 'width' | 'height'> {
+function getImageSize(contentHeight: number): Size {
     return { width: IMAGE_WIDTH, height: Math.ceil((contentHeight + 2 * IMAGE_MARGIN) / 3) * 3 };
 }
 
 export function createOutput(outputId: OutputId, model: OutputModel, paper: Paper): Output {
     const portrait = PAPER_SIZES[paper];
     const landscape = { width: portrait.height, height: portrait.width };
-    const createFile = (documentId: DocumentId, format: FileOutput['format'], drawing: Drawing): FileOutput => ({
-        format,
-        drawing,
-        fileName: createFileName(model, model.t(`outputs.documents.${documentId}`), format),
-    });
+
+    function createFile(
+        documentId: DocumentId,
+        format: FileOutput['format'],
+        size: Size,
+        margin: number,
+        drawContent: (model: OutputModel, box: Box) => Shape[]
+    ): FileOutput {
+        const background = documentId === 'field' ? BRAND_COLORS.navy : PRINT_COLORS.paper;
+        return {
+            format,
+            fileName: createFileName(model, model.t(`outputs.documents.${documentId}`), format),
+            drawing: { ...size, background, shapes: drawContent(model, insetBox({ x: 0, y: 0, ...size }, margin)) },
+        };
+    }
 
     switch (outputId) {
-        case 'fieldImage': {
-            const drawing = createDrawing({ width: IMAGE_WIDTH, height: FIELD_IMAGE_HEIGHT }, IMAGE_MARGIN, (box) =>
-                drawFieldImage(model, box)
-            );
-            return createFile('field', 'png', { ...drawing, background: BRAND_COLORS.navy });
-        }
+        case 'fieldImage':
+            return createFile('field', 'png', FIELD_IMAGE_SIZE, IMAGE_MARGIN, drawFieldImage);
         case 'memberSheetPdf':
-            return createFile(
-                'memberSheet',
-                'pdf',
-                createDrawing(portrait, PAGE_MARGIN, (box) => drawMemberSheet(model, box))
-            );
+            return createFile('memberSheet', 'pdf', portrait, PAGE_MARGIN, drawMemberSheet);
         case 'memberSheetCopiesPdf':
-            return createFile(
-                'memberSheet',
-                'pdf',
-                createDrawing(portrait, 0, (box) => drawMemberSheetCopies(model, box))
-            );
-        case 'memberSheetImage': {
-            const size = getImageSize(getPreferredMemberSheetHeight(model));
+            return createFile('memberSheet', 'pdf', portrait, 0, drawMemberSheetCopies);
+        case 'memberSheetImage':
             return createFile(
                 'memberSheet',
                 'png',
-                createDrawing(size, IMAGE_MARGIN, (box) => drawMemberSheet(model, box))
+                getImageSize(getPreferredMemberSheetHeight(model)),
+                IMAGE_MARGIN,
+                drawMemberSheet
             );
-        }
         case 'lineupSheetPdf':
-            return createFile(
-                'lineupSheet',
-                'pdf',
-                createDrawing(landscape, PAGE_MARGIN, (box) => drawLineupSheet(model, box))
-            );
+            return createFile('lineupSheet', 'pdf', landscape, PAGE_MARGIN, drawLineupSheet);
         case 'dugoutChartPdf':
-            return createFile(
-                'dugoutChart',
-                'pdf',
-                createDrawing(portrait, PAGE_MARGIN, (box) => drawDugoutChart(model, box))
-            );
-        case 'dugoutChartImage': {
-            const size = getImageSize(getPreferredChartHeight(model));
-            return createFile(
-                'dugoutChart',
-                'png',
-                createDrawing(size, IMAGE_MARGIN, (box) => drawDugoutChart(model, box))
-            );
-        }
+            return createFile('dugoutChart', 'pdf', portrait, PAGE_MARGIN, drawDugoutChart);
+        case 'dugoutChartImage':
+            return createFile('dugoutChart', 'png', getImageSize(getPreferredChartHeight(model)), IMAGE_MARGIN, drawDugoutChart);
         case 'scoresheetPdf':
-            return createFile(
-                'scoresheet',
-                'pdf',
-                createDrawing(landscape, SCORESHEET_MARGIN, (box) => drawScoresheet(model, box))
-            );
+            return createFile('scoresheet', 'pdf', landscape, SCORESHEET_MARGIN, drawScoresheet);
         case 'blankScoresheetPdf':
-            return createFile(
-                'scoresheet',
-                'pdf',
-                createDrawing(landscape, SCORESHEET_MARGIN, (box) => drawScoresheet(BLANK_SCORESHEET, box))
+            return createFile('scoresheet', 'pdf', landscape, SCORESHEET_MARGIN, (_model, box) =>
+                drawScoresheet(BLANK_SCORESHEET, box)
             );
         case 'text':
             return { format: 'text', text: formatPlainText(model) };

@@ -10,6 +10,7 @@ import { createPlayerColumns, drawNameWithReading } from './playerColumns';
 
 const TABLE_HEADER_HEIGHT = 22;
 const MAX_NAME_SIZE = 17;
+const MAX_SUBSTITUTE_NAME_SIZE = 13;
 /** The heights of a bench row and of a substitute's line, relative to a batter's row. */
 const BENCH_ROW_FLEX = 0.75;
 const SUBSTITUTE_LINE_FLEX = 0.7;
@@ -41,10 +42,11 @@ export function getPreferredMemberSheetHeight(model: OutputModel): number {
     return getFixedHeight(model) + (starterFlex + benchFlex) * PREFERRED_ROW_HEIGHT;
 }
 
-function drawSubstitutes({ t }: OutputModel, substitutes: Substitute[], cell: Box): Shape[] {
+function drawSubstitutes({ t }: OutputModel, substitutes: Substitute[], cell: Box, nameSize: number): Shape[] {
     if (substitutes.length === 0) {
         return [];
     }
+    const size = Math.min(MAX_SUBSTITUTE_NAME_SIZE, nameSize);
     const lines = splitRows(cell, createEqualTracks(substitutes.length));
     return [
         strokeLines(lines.slice(1).map(traceTopEdge), PRINT_COLORS.guide, 0.5),
@@ -52,9 +54,9 @@ function drawSubstitutes({ t }: OutputModel, substitutes: Substitute[], cell: Bo
             const [numberBox, nameBox, noteBox] = splitColumns(insetBox(lines[index], 4, 0.5), [18, FLEX, 48], 4);
             const note = joinDetails(positionLabel, t('outputs.sheet.inning', { inning }));
             return [
-                ...drawText(player.jerseyNumber, numberBox, { font: 'caption', size: 14, align: 'middle' }),
-                ...drawText(player.name, nameBox, { font: 'body', size: 13 }),
-                ...drawText(note, noteBox, { font: 'caption', size: 11, color: PRINT_COLORS.mutedInk, align: 'end' }),
+                ...drawText(player.jerseyNumber, numberBox, { font: 'caption', size: size + 1, align: 'middle' }),
+                ...drawText(player.name, nameBox, { font: 'body', size }),
+                ...drawText(note, noteBox, { font: 'caption', size: size - 2, color: PRINT_COLORS.mutedInk, align: 'end' }),
             ];
         }),
     ];
@@ -75,7 +77,7 @@ function createColumns(model: OutputModel, nameSize: number): Column<StarterRow>
             title: t('outputs.sheet.substitute'),
             width: { flex: hasSubstitutes ? 1.1 : 0.72 },
             align: 'start',
-            drawCell: ({ substitutes }, cell) => drawSubstitutes(model, substitutes, cell),
+            drawCell: ({ substitutes }, cell) => drawSubstitutes(model, substitutes, cell, nameSize),
         },
     ];
 }

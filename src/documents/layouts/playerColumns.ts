@@ -1,13 +1,15 @@
 import { PRINT_COLORS } from '../../styles/print';
-import { FLEX, splitColumns, splitRows, type Box } from '../drawing/box';
+import { FLEX, insetBox, splitColumns, splitRows, type Box } from '../drawing/box';
 import type { Shape } from '../drawing/shapes';
 import { drawCellText, HEADER_STYLE, padCell, type Column } from '../drawing/table';
 import { drawText, type TextStyle } from '../drawing/text';
 import type { OrderRow, OutputModel, OutputPlayer } from '../outputModel';
 
-/** In a lower cell, a reading goes beside its name instead of above it. */
+/** In a shorter cell, a reading goes beside its name instead of above it. */
 const MIN_STACKED_READING_HEIGHT = 23;
 const READING_SIZE = 8.5;
+/** The height of a reading and its name together, in ems of the name. */
+const MAX_STACK_HEIGHT_EM = 2.4;
 
 export function drawName(player: OutputPlayer | null, cell: Box, size: number): Shape[] {
     return drawCellText(player?.name ?? '', cell, { font: 'body', size });
@@ -17,7 +19,9 @@ export function drawNameWithReading(player: OutputPlayer | null, cell: Box, size
     if (!player?.nameReading) {
         return drawName(player, cell, size);
     }
-    const content = padCell(cell);
+    const paddedCell = padCell(cell);
+    // In a row that substitutes make taller, the reading stays directly above the name.
+    const content = insetBox(paddedCell, 0, Math.max(0, paddedCell.height - size * MAX_STACK_HEIGHT_EM) / 2);
     const [readingBox, nameBox] =
         cell.height >= MIN_STACKED_READING_HEIGHT
             ? splitRows(content, [{ flex: 0.36 }, { flex: 0.64 }])
