@@ -5,10 +5,10 @@ import { getLineupIssues, getPlayerLabel, hasIssues } from '../../domain/lineup'
 import type { Lineup, Player } from '../../domain/records';
 import { useConfirm } from '../../hooks/useConfirm';
 
-/** Returns a function that lists what `lineup` lacks and resolves to true when the output may go ahead. It asks only until accepted. */
+/** The returned function lists the issues of `lineup` and resolves to true if the output is confirmed. It asks until the first confirmation. */
 export function useIncompleteWarning(lineup: Lineup, roster: readonly Player[]): () => Promise<boolean> {
     const { t } = useTranslation();
-    const confirm = useConfirm();
+    const requestConfirmation = useConfirm();
     const isAcceptedRef = useRef(false);
 
     return async () => {
@@ -25,7 +25,7 @@ export function useIncompleteWarning(lineup: Lineup, roster: readonly Player[]):
             .filter(([, items]) => items.length > 0)
             .map(([key, items]) => t(`outputs.incomplete.${key}`, { list: items.join(t('common.listSeparator')) }))
             .join('\n');
-        isAcceptedRef.current = await confirm({
+        isAcceptedRef.current = await requestConfirmation({
             title: t('outputs.incomplete.title'),
             message,
             confirmLabel: t('outputs.incomplete.confirm'),

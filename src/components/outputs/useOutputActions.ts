@@ -30,7 +30,7 @@ export function useOutputActions(
 ): OutputActions {
     const { t } = useTranslation();
     const language = useLanguage();
-    const confirm = useConfirm();
+    const requestConfirmation = useConfirm();
     const showSnackbar = useSnackbar();
     const { printer, viewCapture, fileSharing, copyText } = useAdapters();
     const [pendingAction, setPendingAction] = useState<OutputAction | null>(null);
@@ -59,7 +59,7 @@ export function useOutputActions(
         try {
             await printer.printPdf({ uri, isLandscape: pdf.drawing.width > pdf.drawing.height });
         } catch {
-            const shouldShare = await confirm({
+            const shouldShare = await requestConfirmation({
                 title: t('outputs.printUnavailable.title'),
                 message: t('outputs.printUnavailable.message'),
                 confirmLabel: t('outputs.actions.sharePdf'),

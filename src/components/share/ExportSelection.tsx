@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Lineup, Team } from '../../domain/records';
 import { selectExportedRecords, type SharePayload } from '../../domain/share';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { formatLineupSummary } from '../../i18n/lineupSummary';
 import { selectRoster, selectTeam, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
@@ -50,6 +51,7 @@ interface ExportSelectionProps {
 
 export function ExportSelection({ records, firstLineupId, selectedIds, onChange, onExport }: ExportSelectionProps): ReactElement {
     const { t } = useTranslation();
+    const runOnce = useRunOnce();
     const { teams } = records;
     const lineups = useMemo(
         () => [
@@ -113,7 +115,12 @@ export function ExportSelection({ records, firstLineupId, selectedIds, onChange,
                 contentContainerStyle={styles.content}
             />
             <SummaryBar summary={counts || t('share.export.nothingSelected')}>
-                <Button icon="cloud-upload-outline" label={t('share.export.action')} disabled={counts === ''} onPress={onExport} />
+                <Button
+                    icon="cloud-upload-outline"
+                    label={t('share.export.action')}
+                    disabled={counts === ''}
+                    onPress={runOnce(onExport)}
+                />
             </SummaryBar>
         </>
     );

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { MAX_BACKUP_BYTES, MAX_PAYLOAD_BYTES } from '../../domain/share';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Tone } from '../../styles/theme';
 import { Button, EmptyState, type IconName } from '../common';
@@ -41,7 +41,7 @@ const APPEARANCES: Record<FailureKind, FailureAppearance> = {
 
 interface FailureStateProps {
     failure: Failure;
-    /** Offered only for a failure that the same action can get past. */
+    /** Offered only for a failure that can succeed on a retry. */
     onRetry?: () => void;
     /** Lets the user choose another selection, code or file. */
     alternative?: { label: string; onPress: () => void };
@@ -59,7 +59,7 @@ export function FailureState({ failure, onRetry, alternative }: FailureStateProp
         duration: formatDuration(1000 * (retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS), language, 'ceil'),
     });
 
-    useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+    useAnnouncement(title);
 
     return (
         <EmptyState icon={icon} tone={tone} title={title} message={message}>

@@ -15,6 +15,7 @@ import {
     type SharePayload,
 } from '../../domain/share';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 import { importRecords, useAppDispatch } from '../../state';
@@ -74,7 +75,7 @@ export function ImportPreview({ payload, onRefused }: ImportPreviewProps): React
     // The plan keeps the records of the first render, so that the rows do not change while the screen closes after the import.
     const [localRecords] = useState(useLocalRecords());
     const [resolutions, setResolutions] = useState<Resolutions>(new Map());
-    const [isImported, setIsImported] = useState(false);
+    const runOnce = useRunOnce();
     const plan = useMemo(() => planImport(payload, localRecords, resolutions), [payload, localRecords, resolutions]);
     const rows = useMemo(() => createPreviewRows(t, language, plan), [t, language, plan]);
     const conflictResolutions = rows.flatMap(({ resolution }) => resolution ?? []);
@@ -88,7 +89,6 @@ export function ImportPreview({ payload, onRefused }: ImportPreviewProps): React
             onRefused();
             return;
         }
-        setIsImported(true);
         const { lineups } = newRecords;
         const openAction = { label: t('share.preview.open'), onPress: () => router.navigate(`/lineup/${lineups[0].id}`) };
         showSnackbar(t('share.preview.imported', { items }), lineups.length === 1 ? openAction : undefined);
@@ -132,7 +132,7 @@ export function ImportPreview({ payload, onRefused }: ImportPreviewProps): React
                 </SummaryBar>
             ) : (
                 <SummaryBar summary={t('share.preview.adds', { items })}>
-                    <Button icon="tray-arrow-down" label={t('share.preview.action')} disabled={isImported} onPress={importPlan} />
+                    <Button icon="tray-arrow-down" label={t('share.preview.action')} onPress={runOnce(importPlan)} />
                 </SummaryBar>
             )}
         </>

@@ -144,7 +144,7 @@ export const share = {
         readFailed: { title: 'The file did not open', message: 'If it is stored online, download it to this device first.' },
         backupTooLarge: {
             title: 'Too much for one file',
-            message: 'A backup file holds {{limit}} MB. Export and delete some old lineups, then try again.',
+            message: 'A backup file holds {{limit}} MB. Delete lineups that you no longer need, then try again.',
         },
         saveFailed: { title: 'The backup was not saved', message: 'Free up some storage space, then try again.' },
     },

@@ -154,7 +154,7 @@ export const share: typeof english = {
         },
         backupTooLarge: {
             title: 'データが大きすぎます',
-            message: 'バックアップは{{limit}} MBまでです。古いオーダーをエクスポートして削除してから、もう一度お試しください。',
+            message: 'バックアップは{{limit}} MBまでです。不要なオーダーを削除してから、もう一度お試しください。',
         },
         saveFailed: { title: '保存できませんでした', message: '端末の空き容量を増やして、もう一度お試しください。' },
     },

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFullLineup, buildRoster, buildTeam } from '../../../../test/builders';
 import type { StorageSeed } from '../../../../test/createSeededStorage';
 import { createFakeShareApi } from '../../../../test/fakes/shareApi';
-import { pressButton, pressControl } from '../../../../test/interactions';
+import { doubleTapButton, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { extractCodeDigits } from '../../../domain/share';
 import { ShareApiError } from '../../../services/shareApiTypes';
@@ -36,6 +36,12 @@ describe('the selection', () => {
         expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
     });
 
+    it('shows the year of a game from an earlier season', async () => {
+        await openExport('/export', { ...RECORDS, lineups: [buildFullLineup(undefined, { gameDate: '2021-04-10' })] });
+
+        expect(screen.getByText('Hawks vs Bears · Sat, Apr 10, 2021')).toBeOnTheScreen();
+    });
+
     it('starts with the team whose menu opened it', async () => {
         await openExport('/export?teamId=team-1');
 
@@ -44,6 +50,16 @@ describe('the selection', () => {
 });
 
 describe('a new code', () => {
+    it('is issued once for a double tap', async () => {
+        const { getState, adapters } = await openExport();
+        const createShare = jest.spyOn(adapters.shareApi, 'createShare');
+
+        await doubleTapButton('Export');
+
+        expect(createShare).toHaveBeenCalledTimes(1);
+        expect(selectActiveShares(getState())).toHaveLength(1);
+    });
+
     it('shows its expiry, its contents and who can import it', async () => {
         await createCode();
 

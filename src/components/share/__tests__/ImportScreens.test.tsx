@@ -5,7 +5,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildFullLineup, buildRoster, buildTag, buildTeam } from '../../../../test/builders';
 import type { StorageSeed } from '../../../../test/createSeededStorage';
-import { pressButton, pressControl, typeText } from '../../../../test/interactions';
+import { doubleTapButton, pressButton, pressControl, typeText } from '../../../../test/interactions';
 import { renderApp, type RenderedApp } from '../../../../test/renderApp';
 import { FORMAT_VERSION } from '../../../domain/records';
 import { createEnvelope, MAX_BACKUP_BYTES } from '../../../domain/share';
@@ -57,6 +57,15 @@ describe('import by code', () => {
         await pressButton('Open');
 
         expect(app.getPathname()).toBe(`/lineup/${selectLineups(app.getState())[0].id}`);
+    });
+
+    it('adds the records once for a double tap', async () => {
+        const app = await openImport();
+        await enterCode();
+
+        await doubleTapButton('Import');
+
+        expect(getNames(app)).toMatchObject({ teams: ['Hawks'], playerCount: 9, lineups: ['Spring opener'] });
     });
 
     it('shows the players after an import with no lineup', async () => {
