@@ -18,6 +18,7 @@ export const browserAdapters: Adapters = {
     // `crypto.randomUUID` is missing on plain HTTP from another host.
     generateId: () => crypto.getRandomValues(new BigUint64Array(2)).reduce((id, part) => id + part.toString(16), ''),
     copyText: (text) => navigator.clipboard.writeText(text),
+    focusScreenReader: () => undefined,
     haptics: { playTick: () => undefined, playWarning: () => undefined },
     screenLock: { keepAwake: () => () => undefined },
     DatePicker,

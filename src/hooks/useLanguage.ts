@@ -1,15 +1,9 @@
-import { useLocales } from 'expo-localization';
+import { createContext, useContext } from 'react';
 
 import type { Language } from '../domain/records';
-import { selectSettings, useAppSelector } from '../state';
 
-/** Returns the language from Settings, or else the first system language that the app has. */
+export const LanguageContext = createContext<Language>('en');
+
 export function useLanguage(): Language {
-    const setting = useAppSelector((state) => selectSettings(state).language);
-    const locales = useLocales();
-    if (setting !== 'system') {
-        return setting;
-    }
-    const locale = locales.find(({ languageCode }) => languageCode === 'en' || languageCode === 'ja');
-    return locale?.languageCode === 'ja' ? 'ja' : 'en';
+    return useContext(LanguageContext);
 }

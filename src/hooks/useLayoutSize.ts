@@ -10,10 +10,7 @@ export interface Size {
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
     const [size, setSize] = useState<Size | null>(null);
     const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-        // A screen that another screen covers can report a width of 0.
-        if (layout.width > 0) {
-            setSize({ width: layout.width, height: layout.height });
-        }
+        setSize({ width: layout.width, height: layout.height });
     }, []);
     return [size, handleLayout];
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { KeyValueStorage } from '../state';
 import type { Camera, TextRecognizer } from './cameraTypes';
@@ -11,6 +12,8 @@ export interface Adapters {
     storage: KeyValueStorage;
     generateId: () => string;
     copyText: (text: string) => Promise<void>;
+    /** Moves the focus of VoiceOver or TalkBack to `view`. */
+    focusScreenReader: (view: HostInstance) => void;
     haptics: Haptics;
     screenLock: ScreenLock;
     DatePicker: ComponentType<DatePickerProps>;

@@ -22,6 +22,7 @@ export function createFakeAdapters() {
         storage: new FakeAsyncStorage(),
         generateId: (): string => randomUUID(),
         copyText: jest.fn(async (_text: string) => undefined),
+        focusScreenReader: jest.fn(),
         haptics: { playTick: jest.fn(), playWarning: jest.fn() },
         screenLock: { keepAwake: jest.fn((): (() => void) => jest.fn()) },
         DatePicker: FakeDatePicker,

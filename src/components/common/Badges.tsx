@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -21,7 +21,7 @@ export function StatusBadge({ label, tone }: { label: string; tone: Tone }): Rea
     );
 }
 
-export function JerseyBadge({ jerseyNumber }: { jerseyNumber: string }): ReactElement {
+export const JerseyBadge = memo(function JerseyBadge({ jerseyNumber }: { jerseyNumber: string }): ReactElement {
     const { colors } = useAppTheme();
     return (
         <View style={[styles.jersey, { backgroundColor: colors.primaryContainer }]}>
@@ -34,9 +34,14 @@ export function JerseyBadge({ jerseyNumber }: { jerseyNumber: string }): ReactEl
             )}
         </View>
     );
+});
+
+interface PositionBadgeProps {
+    position: Position;
+    isSecondary?: boolean;
 }
 
-export function PositionBadge({ position, isSecondary }: { position: Position; isSecondary?: boolean }): ReactElement {
+export const PositionBadge = memo(function PositionBadge({ position, isSecondary }: PositionBadgeProps): ReactElement {
     const { colors } = useAppTheme();
     const fill = { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer };
     return (
@@ -46,7 +51,7 @@ export function PositionBadge({ position, isSecondary }: { position: Position; i
             </Numeral>
         </View>
     );
-}
+});
 
 export function TagDot({ color }: { color: TagColor }): ReactElement {
     return <View style={[styles.dot, { backgroundColor: TAG_COLOR_VALUES[color] }]} />;

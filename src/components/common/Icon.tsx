@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
@@ -10,6 +10,6 @@ interface IconProps {
 }
 
 /** A decorative icon; the control around it carries the accessibility label. */
-export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): ReactElement {
     return <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { NUMERAL_TYPEFACE } from '../../styles/fonts';
@@ -10,7 +10,7 @@ interface NumeralProps extends TextProps {
 }
 
 /** A jersey number, batting order or position label in condensed type. */
-export function Numeral({ size, color, style, ...props }: NumeralProps): ReactElement {
+export const Numeral = memo(function Numeral({ size, color, style, ...props }: NumeralProps): ReactElement {
     return (
         <Text
             numberOfLines={1}
@@ -19,4 +19,4 @@ export function Numeral({ size, color, style, ...props }: NumeralProps): ReactEl
             style={[NUMERAL_TYPEFACE, { fontSize: size, color, textAlign: 'center', includeFontPadding: false }, style]}
         />
     );
-}
+});

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND_COLORS } from '../../styles/colors';
-import { COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
+import { COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { HeaderButton } from './IconButton';
 import { goBack } from './navigation';
@@ -13,6 +13,7 @@ import { StorageAlert } from './StorageAlert';
 
 interface ScreenProps {
     title: string;
+    /** Runs below `actions`, so it has the width of the screen. */
     subtitle?: string;
     /** A tab's screen has `none`, which also gives it the large title. */
     leading?: 'back' | 'close' | 'none';
@@ -33,36 +34,36 @@ export function Screen({ title, subtitle, leading = 'back', actions, isFullWidth
     return (
         <View style={[styles.screen, { backgroundColor: colors.background }]}>
             <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
-                <View style={[styles.headerRow, leading === 'none' && styles.tabHeaderRow]}>
-                    {leading !== 'none' && (
-                        <HeaderButton
-                            icon={leading === 'back' ? 'arrow-left' : 'close'}
-                            label={t(`common.${leading}`)}
-                            onPress={goBack}
-                        />
-                    )}
-                    <View style={styles.titles}>
+                <View style={styles.headerContent}>
+                    <View style={[styles.titleRow, leading === 'none' && styles.tabTitleRow]}>
+                        {leading !== 'none' && (
+                            <HeaderButton
+                                icon={leading === 'back' ? 'arrow-left' : 'close'}
+                                label={t(`common.${leading}`)}
+                                onPress={goBack}
+                            />
+                        )}
                         <Text
                             role="heading"
                             variant={leading === 'none' ? 'headlineMedium' : 'titleLarge'}
                             numberOfLines={1}
-                            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                            allowFontScaling={false}
                             style={styles.title}
                         >
                             {title}
                         </Text>
-                        {subtitle ? (
-                            <Text
-                                variant="bodySmall"
-                                numberOfLines={1}
-                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                                style={styles.subtitle}
-                            >
-                                {subtitle}
-                            </Text>
-                        ) : null}
+                        {actions}
                     </View>
-                    {actions}
+                    {subtitle ? (
+                        <Text
+                            variant="bodySmall"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                            style={styles.subtitle}
+                        >
+                            {subtitle}
+                        </Text>
+                    ) : null}
                 </View>
             </View>
             <View style={[styles.content, sideInsets, !isFullWidth && styles.limitedContent]}>
@@ -76,11 +77,18 @@ export function Screen({ title, subtitle, leading = 'back', actions, isFullWidth
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     header: { backgroundColor: BRAND_COLORS.navy },
-    headerRow: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-    tabHeaderRow: { paddingLeft: SPACING.lg },
-    titles: { flex: 1 },
-    title: { color: BRAND_COLORS.white },
-    subtitle: { color: BRAND_COLORS.onNavyMuted },
+    headerContent: { minHeight: 56, justifyContent: 'center' },
+    // The subtitle overlaps the empty bottom edge of the buttons, so this row is above it and receives the touches.
+    titleRow: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
+    tabTitleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+    title: { flex: 1, color: BRAND_COLORS.white },
+    subtitle: {
+        marginTop: -10,
+        marginBottom: SPACING.xs,
+        marginLeft: MIN_TOUCH_SIZE,
+        marginRight: SPACING.md,
+        color: BRAND_COLORS.onNavyMuted,
+    },
     content: { flex: 1, width: '100%', alignSelf: 'center' },
     limitedContent: { maxWidth: MAX_CONTENT_WIDTH },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { CompactText } from './CompactText';
 import { Touchable } from './Touchable';
@@ -29,7 +29,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
                         onPress={() => onChange(option.value)}
                         style={styles.segment}
                     >
-                        <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
+                        <View collapsable={false} style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
                             <CompactText
                                 variant="titleSmall"
                                 style={{ color: isSelected ? colors.onSurface : colors.onSurfaceVariant }}
@@ -47,5 +47,5 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: RADIUS.control + 2 },
     segment: { flex: 1, height: MIN_TOUCH_SIZE, padding: 3 },
-    thumb: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+    thumb: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
 });

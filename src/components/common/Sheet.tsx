@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { DialogTitle } from './DialogTitle';
 import { IconButton } from './IconButton';
 import { OverlayContext } from './OverlayHost';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
@@ -73,9 +74,7 @@ function OpenSheet({ title, subtitle, onDismiss, footer, children }: SheetProps)
                                 <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
                                 <View style={styles.header}>
                                     <View style={styles.titles}>
-                                        <Text role="heading" variant="headlineSmall" numberOfLines={2}>
-                                            {title}
-                                        </Text>
+                                        <DialogTitle numberOfLines={2}>{title}</DialogTitle>
                                         {subtitle ? (
                                             <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
                                                 {subtitle}

@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
     picker: { gap: SPACING.xs },
     newTeam: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
     name: { flex: 1 },
-    addButton: { marginTop: 10 },
+    addButton: { marginTop: SPACING.xs },
 });

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './CompactText';
+export * from './DialogTitle';
 export * from './EmptyState';
 export * from './Fab';
 export * from './Icon';

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 // Room for the error text below the focused field.
 const INPUT_CLEARANCE = 32;
@@ -15,6 +16,7 @@ type FocusedInputScrollProps = Pick<ScrollViewProps, 'onLayout' | 'onScroll' | '
 export function useFocusedInputScroll(): FocusedInputScrollProps {
     const scrollRef = useRef<ScrollView>(null);
     const viewport = useRef({ offset: 0, height: 0 });
+    const isMotionReduced = useReducedMotion();
 
     useEffect(() => {
         const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -27,12 +29,12 @@ export function useFocusedInputScroll(): FocusedInputScrollProps {
             TextInput.State.currentlyFocusedInput()?.measureLayout(scrollHost, (_left, top, _width, height) => {
                 const minOffset = top + height + INPUT_CLEARANCE - viewport.current.height;
                 if (minOffset > viewport.current.offset) {
-                    scrollView.scrollTo({ y: minOffset });
+                    scrollView.scrollTo({ y: minOffset, animated: !isMotionReduced });
                 }
             });
         });
         return () => subscription.remove();
-    }, []);
+    }, [isMotionReduced]);
 
     return {
         ref: scrollRef,

@@ -7,7 +7,7 @@ import { Text } from 'react-native-paper';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDate, formatIsoDate } from '../../i18n/dates';
 import { useAdapters } from '../../services/adapters';
-import { RADIUS, SPACING } from '../../styles/metrics';
+import { FIELD_HEIGHT, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Button, Icon, IconButton, Touchable } from '../common';
 
@@ -70,14 +70,14 @@ const styles = StyleSheet.create({
     field: {
         flexDirection: 'row',
         alignItems: 'center',
-        marginTop: SPACING.xs,
+        minHeight: FIELD_HEIGHT,
         paddingRight: SPACING.xs,
         borderWidth: 1,
         borderRadius: RADIUS.control,
     },
     button: {
         flex: 1,
-        minHeight: 52,
+        alignSelf: 'stretch',
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.md,

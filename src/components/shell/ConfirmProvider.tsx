@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmContext, type Confirmation } from '../../hooks/useConfirm';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Button } from '../common';
+import { Button, DialogTitle } from '../common';
 
 const MAX_DIALOG_WIDTH = 420;
 
@@ -57,9 +57,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                 >
                     <View role="alertdialog" aria-label={confirmation.title} style={styles.body}>
                         <ScrollView contentContainerStyle={styles.content}>
-                            <Text role="heading" variant="headlineSmall">
-                                {confirmation.title}
-                            </Text>
+                            <DialogTitle>{confirmation.title}</DialogTitle>
                             {confirmation.message ? (
                                 <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
                                     {confirmation.message}

@@ -2,8 +2,10 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SnackbarContext, type SnackbarAction } from '../../hooks/useSnackbar';
+import { MIN_TOUCH_SIZE } from '../../styles/metrics';
 
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 5000;
@@ -11,6 +13,8 @@ const DURATION_WITH_ACTION_MS = 5000;
 const BOTTOM_OFFSET = 140;
 // With the keyboard open, only a bar of buttons is below the snackbar.
 const KEYBOARD_OFFSET = { opened: 70 };
+// Paper ignores the reduced-motion setting when its provider is given a theme.
+const REDUCED_MOTION_THEME = { animation: { scale: 0 } };
 
 interface SnackbarMessage {
     /** A new key restarts the snackbar's timer. */
@@ -21,6 +25,7 @@ interface SnackbarMessage {
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
     const [message, setMessage] = useState<SnackbarMessage | null>(null);
+    const isMotionReduced = useReducedMotion();
     const showSnackbar = useCallback((text: string, action?: SnackbarAction) => {
         AccessibilityInfo.announceForAccessibility(text);
         setMessage((previous) => ({ key: (previous?.key ?? 0) + 1, text, action }));
@@ -34,9 +39,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
                     <Snackbar
                         key={message.key}
                         visible
-                        action={message.action}
+                        action={message.action && { ...message.action, contentStyle: styles.action }}
                         duration={message.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
                         onDismiss={() => setMessage(null)}
+                        // `showSnackbar` announces the text, and TalkBack would repeat a live region.
+                        accessibilityLiveRegion="none"
+                        theme={isMotionReduced ? REDUCED_MOTION_THEME : undefined}
                         wrapperStyle={styles.snackbar}
                     >
                         {message.text}
@@ -50,4 +58,5 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 const styles = StyleSheet.create({
     container: { position: 'absolute', left: 0, right: 0, bottom: BOTTOM_OFFSET, alignItems: 'center', pointerEvents: 'box-none' },
     snackbar: { position: 'relative', maxWidth: 560 },
+    action: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
@@ -13,6 +13,9 @@ const TABS = [
     { routeName: 'players', labelKey: 'common.tabs.players', icon: 'account-group-outline' },
     { routeName: 'settings', labelKey: 'common.tabs.settings', icon: 'cog-outline' },
 ] as const;
+
+// iOS has no trait for `tab` or `tablist`; VoiceOver reads the children of a `tabbar` as tabs. Android throws on that role.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
@@ -26,7 +29,7 @@ function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
                 { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
             ]}
         >
-            <View role="tablist" style={styles.tabs}>
+            <View collapsable={false} accessibilityRole={TAB_BAR_ROLE} style={styles.tabs}>
                 {TABS.map(({ routeName, labelKey, icon }) => {
                     const isSelected = state.routes[state.index].name === routeName;
                     const color = isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant;

@@ -30,6 +30,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
             value: props.value,
             onValueChange: (_event, date) => props.onSelect(date),
             onDismiss: props.onDismiss,
+            onError: props.onDismiss,
         })
     );
     useEffect(() => openDialog(), []);

@@ -1,14 +1,22 @@
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+    AndroidHaptics,
+    impactAsync,
+    ImpactFeedbackStyle,
+    notificationAsync,
+    NotificationFeedbackType,
+    performAndroidHapticsAsync,
+} from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo, Platform, type HostInstance } from 'react-native';
 
 import type { FilePicker, Haptics, ScreenLock } from '../deviceTypes';
 
 const KEEP_AWAKE_TAG = 'game';
 
-/** Android rejects these calls without a vibrator or a current activity, and the app works the same without their effect. */
+/** Android rejects these calls without a current activity, and the app works the same without their effect. */
 function ignoreRejection(promise: Promise<void>): void {
     promise.catch(() => undefined);
 }
@@ -17,10 +25,22 @@ export async function copyText(text: string): Promise<void> {
     await setStringAsync(text);
 }
 
-export const haptics: Haptics = {
+export function focusScreenReader(view: HostInstance): void {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
+
+// Unlike `impactAsync`, these follow the system's touch feedback setting and need no permission. Both exist from Android 7.
+const androidHaptics: Haptics = {
+    playTick: () => ignoreRejection(performAndroidHapticsAsync(AndroidHaptics.Context_Click)),
+    playWarning: () => ignoreRejection(performAndroidHapticsAsync(AndroidHaptics.Long_Press)),
+};
+
+const iosHaptics: Haptics = {
     playTick: () => ignoreRejection(impactAsync(ImpactFeedbackStyle.Light)),
     playWarning: () => ignoreRejection(notificationAsync(NotificationFeedbackType.Warning)),
 };
+
+export const haptics = Platform.OS === 'android' ? androidHaptics : iosHaptics;
 
 export const screenLock: ScreenLock = {
     keepAwake: () => {

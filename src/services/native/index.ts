@@ -6,7 +6,7 @@ import { createShareApi } from '../api/shareApi';
 import { getApiUrl } from './apiUrl';
 import { camera } from './camera';
 import { DatePicker } from './DatePicker';
-import { copyText, filePicker, haptics, screenLock } from './device';
+import { copyText, filePicker, focusScreenReader, haptics, screenLock } from './device';
 import { fileSharing } from './fileSharing';
 import { printer } from './printer';
 import { textRecognizer } from './textRecognizer';
@@ -16,6 +16,7 @@ export const nativeAdapters: Adapters = {
     storage: AsyncStorage,
     generateId: randomUUID,
     copyText,
+    focusScreenReader,
     haptics,
     screenLock,
     DatePicker,

@@ -33,7 +33,7 @@ it('is hidden while another screen covers its own', async () => {
 it('scrolls to a focused field that the keyboard covers', async () => {
     await openNewLineupSheet();
 
-    expect(showKeyboard(300)).toHaveBeenCalledWith({ y: 188 });
+    expect(showKeyboard(300)).toHaveBeenCalledWith({ y: 188, animated: true });
 });
 
 it('does not scroll when the focused field is visible', async () => {
