@@ -7,6 +7,7 @@ import { before, describe, it } from 'node:test';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/styles/colors';
 import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './expoCli';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
@@ -83,7 +84,7 @@ describe('Android', () => {
             if (permission['tools:node'] === 'remove') requestedNames.delete(permission['android:name']);
         }
 
-        const expectedNames = ['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
+        const expectedNames = ['CAMERA', 'INTERNET', 'WRITE_EXTERNAL_STORAGE'];
         assert.deepEqual(requestedNames, new Set(expectedNames.map((name) => `android.permission.${name}`)));
     });
 
@@ -92,6 +93,22 @@ describe('Android', () => {
 
         const storagePermission = permissions.find((permission) => permission['android:name']?.endsWith('WRITE_EXTERNAL_STORAGE'));
         assert.equal(storagePermission?.['android:maxSdkVersion'], '28');
+    });
+
+    it('does not require a camera', () => {
+        assert.match(readFileSync(appManifestPath, 'utf8'), /"android.hardware.camera" android:required="false"/);
+    });
+
+    it('does not mirror the field for a right-to-left system language', () => {
+        assert.match(readGeneratedFile('android/app/src/main/res/values/strings.xml'), /supportsRTL"[^>]*>false</);
+    });
+
+    it('uses the primary color of each theme as the accent color', () => {
+        const readResource = (resourcePath: string): string => readGeneratedFile(`android/app/src/main/res/${resourcePath}`);
+
+        assert.match(readResource('values/styles.xml'), /"colorAccent">@color\/colorAccent</);
+        assert.match(readResource('values/colors.xml'), new RegExp(`"colorAccent">${LIGHT_COLORS.primary}<`));
+        assert.match(readResource('values-night/colors.xml'), new RegExp(`"colorAccent">${DARK_COLORS.primary}<`));
     });
 
     it('raises the AsyncStorage size cap to 512 MB', () => {
