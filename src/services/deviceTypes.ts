@@ -8,10 +8,11 @@ export interface ScreenLock {
     keepAwake: () => () => void;
 }
 
-/** The picker is open while it is mounted. It calls exactly one of the callbacks for each choice or dismissal. */
+/** The picker is open while it is mounted. */
 export interface DatePickerProps {
     value: Date;
     onSelect: (date: Date) => void;
+    /** Called when a dialog closes, after any `onSelect`. An inline calendar stays open and never calls it. */
     onDismiss: () => void;
 }
 

@@ -58,7 +58,7 @@ export function GameDateField({ value, onChange }: GameDateFieldProps): ReactEle
             {isPickerOpen && (
                 <DatePicker
                     value={value ? parseISO(value) : new Date()}
-                    onSelect={chooseDate}
+                    onSelect={(date) => onChange(formatIsoDate(date))}
                     onDismiss={() => setIsPickerOpen(false)}
                 />
             )}

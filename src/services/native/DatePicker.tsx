@@ -6,6 +6,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useAppTheme } from '../../styles/theme';
 import type { DatePickerProps } from '../deviceTypes';
 
+/** Stays open after `onSelect`, because each turn of the month and year wheel also changes the value. */
 function IosDatePicker({ value, onSelect }: DatePickerProps): ReactElement {
     const theme = useAppTheme();
     const language = useLanguage();
@@ -28,7 +29,10 @@ function AndroidDatePicker(props: DatePickerProps): null {
         DateTimePickerAndroid.open({
             mode: 'date',
             value: props.value,
-            onValueChange: (_event, date) => props.onSelect(date),
+            onValueChange: (_event, date) => {
+                props.onSelect(date);
+                props.onDismiss();
+            },
             onDismiss: props.onDismiss,
             onError: props.onDismiss,
         })
