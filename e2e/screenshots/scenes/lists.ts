@@ -155,7 +155,7 @@ const teamScenes: Scene[] = [
     { name: 'teams', path: '/teams' },
     { name: 'teams-empty', path: '/teams', getRecords: () => NO_RECORDS },
     { name: 'teams-long-names', path: '/teams', getRecords: lengthenNames },
-    { name: 'teams-new', path: '/teams', act: tapButtons(({ t }) => [t('common.teamPicker.newTeam')]) },
+    { name: 'teams-new', path: '/teams', act: tapButtons(({ t }) => [t('teams.new')]) },
     { name: 'teams-menu', path: '/teams', act: tapButtons(({ records }) => [records.teams[0].name]) },
     { name: 'teams-move', path: '/teams', act: tapButtons(({ t, records }) => [records.teams[0].name, t('teams.menu.move')]) },
     {

@@ -19,7 +19,6 @@ export * from './ScrollPage';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
-export * from './TeamPicker';
 export * from './TextField';
 export * from './Toggle';
 export * from './Touchable';

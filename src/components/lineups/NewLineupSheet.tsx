@@ -10,9 +10,9 @@ import { useRunOnce } from '../../hooks/useRunOnce';
 import { formatIsoDate } from '../../i18n/dates';
 import { useAdapters } from '../../services/adapters';
 import { addLineup, selectLineups, selectRoster, selectSettings, selectTeams, useAppSelector, useAppStore } from '../../state';
-import { findOrCreateTeamId, ToggleRow } from '../common';
+import { ToggleRow } from '../common';
 import { FormSheet } from '../forms';
-import { createTeamChoice, teamChoiceSchema, TeamField } from '../teams/TeamField';
+import { createTeamChoice, resolveTeamId, teamChoiceSchema, TeamField } from '../teams/TeamField';
 import { createDetailsFormValues, detailsFormSchema } from './detailsForm';
 import { LineupDetailsFields } from './LineupDetailsFields';
 
@@ -45,7 +45,7 @@ export function NewLineupSheet({ initialTeam, onDismiss }: NewLineupSheetProps):
 
     const submitLineup = form.handleSubmit(
         runOnce(({ teamId: existingTeamId, teamName, dhMode, ...details }) => {
-            const teamId = existingTeamId ?? store.dispatch(findOrCreateTeamId(teamName));
+            const teamId = store.dispatch(resolveTeamId({ teamId: existingTeamId, teamName }));
             const roster = selectRoster(store.getState(), teamId);
             const lineup = createLineup({
                 id: generateId(),

@@ -17,7 +17,6 @@ export const common = {
     jerseyNumber: 'number {{number}}',
     bats: { R: 'Bats R', L: 'Bats L', S: 'Switch hitter' },
     tabs: { lineups: 'Lineups', players: 'Players', settings: 'Settings' },
-    teamPicker: { newTeam: 'New team', teamName: 'Team name', add: 'Add team' },
     discard: {
         title: 'Discard your changes?',
         message: 'What you entered here has not been saved.',

@@ -19,7 +19,6 @@ export const common: typeof english = {
     jerseyNumber: '背番号{{number}}',
     bats: { R: '右打', L: '左打', S: '両打' },
     tabs: { lineups: 'オーダー', players: '選手', settings: '設定' },
-    teamPicker: { newTeam: '新しいチーム', teamName: 'チーム名', add: 'チームを追加' },
     discard: {
         title: '変更を破棄しますか？',
         message: '入力した内容はまだ保存されていません。',
@@ -35,7 +34,7 @@ export const common: typeof english = {
     storage: {
         loadFailedTitle: 'データを開けませんでした',
         loadFailedMessage: 'データは変更も削除もされていません。再試行するか、アプリを起動し直してください。',
-        writeFailed: '未保存です。アプリを閉じずに空き容量を増やしてください。',
+        writeFailed: '未保存です。アプリを閉じずに容量を空けてください',
         unreadable_one: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
         unreadable_other: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
         newerFormat: '新しいバージョンで保存されたデータがあります。表示するにはアプリを更新してください。',
