@@ -1,14 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { NativeGesture } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 
-import type { BenchPlayer } from '../../domain/lineup';
+import type { BenchPlayer, PlayerMove } from '../../domain/lineup';
 import { COMPACT_FONT_SCALE } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Icon, Touchable } from '../common';
+import { describePlayer } from '../field/fieldSpots';
 import { fitFontSize } from '../field/fitFontSize';
 import { PlayerDisc } from '../field/PlayerDisc';
+import { Draggable } from './drag/Draggable';
+import type { DragController } from './drag/useDragController';
+import { createDragSource } from './useSelection';
 
 const DISC_DIAMETER = 46;
 const NAME_WIDTH = 70;
@@ -37,25 +44,48 @@ interface BenchPlayerTileProps {
     /** False for a player who sits with "Everyone bats", whose positions are the more useful caption. */
     isExtraHitter: boolean;
     isSelected: boolean;
+    canDrag: boolean;
+    controller: DragController;
+    scrollGesture: NativeGesture;
+    onPress: (player: BenchPlayer) => void;
+    onDrop: (move: PlayerMove) => void;
 }
 
-export function BenchPlayerTile({ player, shortName, isExtraHitter, isSelected }: BenchPlayerTileProps): ReactElement {
+function describeBenchPlayer(t: TFunction, player: BenchPlayer): string {
+    return [
+        describePlayer(t, player),
+        ...(player.isOut ? [t('editor.out')] : player.positions),
+        ...(player.order ? [t('editor.battingOrder', { order: player.order })] : []),
+    ].join(t('common.listSeparator'));
+}
+
+/** Compares its props by value, because each edit derives new `player` objects. */
+export const BenchPlayerTile = memo(function BenchPlayerTile(props: BenchPlayerTileProps): ReactElement {
+    const { player, shortName, isExtraHitter, onPress, ...dragProps } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const captions = [player.isOut && t('editor.out'), isExtraHitter && 'EH', player.isGuest && t('editor.guest')];
     return (
-        <Tile name={shortName} caption={captions.find((caption) => caption !== false) ?? player.positions.join(' · ')}>
-            <PlayerDisc
-                isMuted={player.isOut}
-                jerseyNumber={player.jerseyNumber}
-                diameter={DISC_DIAMETER}
-                order={player.order}
-                isSelected={isSelected}
-                borderColor={colors.outline}
-            />
-        </Tile>
+        <Draggable
+            {...dragProps}
+            aria-label={describeBenchPlayer(t, player)}
+            accessibilityHint={t('editor.bench.hint')}
+            source={createDragSource(player)}
+            onPress={() => onPress(player)}
+        >
+            <Tile name={shortName} caption={captions.find((caption) => caption !== false) ?? player.positions.join(' · ')}>
+                <PlayerDisc
+                    isMuted={player.isOut}
+                    jerseyNumber={player.jerseyNumber}
+                    diameter={DISC_DIAMETER}
+                    order={player.order}
+                    isSelected={props.isSelected}
+                    borderColor={colors.outline}
+                />
+            </Tile>
+        </Draggable>
     );
-}
+}, isEqual);
 
 export function AddBenchPlayerButton({ onPress }: { onPress: () => void }): ReactElement {
     const { t } = useTranslation();

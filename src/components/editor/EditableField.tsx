@@ -1,19 +1,16 @@
-import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { playsPosition } from '../../domain/lineup';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { RADIUS, SPACING } from '../../styles/metrics';
-import { Touchable } from '../common';
 import { FieldBackground } from '../field/FieldBackground';
 import { fitField, getMarkerMetrics, getSpotCenter } from '../field/fieldLayout';
-import { describeSpot, getFieldSpots, type FieldSpot } from '../field/fieldSpots';
-import { getMarkerFrame, SpotMarker } from '../field/SpotMarker';
-import { Draggable } from './drag/Draggable';
-import { SpotHighlight } from './drag/SpotHighlight';
+import { getFieldSpots } from '../field/fieldSpots';
 import type { DragController } from './drag/useDragController';
+import { EditableSpot } from './EditableSpot';
 import type { EditorContext } from './editorContext';
-import { createDragSource, type Selection } from './useSelection';
+import type { Selection } from './useSelection';
 
 interface EditableFieldProps {
     editor: EditorContext;
@@ -23,56 +20,29 @@ interface EditableFieldProps {
 
 /** The field, scaled to the space that is left, with a marker on each spot. */
 export function EditableField({ editor: { lineup, roster }, selection, controller }: EditableFieldProps): ReactElement {
-    const { t } = useTranslation();
     const [availableSize, handleLayout] = useLayoutSize();
-    const { fieldRef, values } = controller;
+    const { fieldRef } = controller;
+    const { source } = selection;
     const size = availableSize && fitField(availableSize);
-
-    function renderSpot(spot: FieldSpot): ReactElement | null {
-        if (!size) {
-            return null;
-        }
-        const { position, player } = spot;
-        const center = getSpotCenter(position, lineup.outfielderCount, size);
-        const metrics = getMarkerMetrics(size);
-        const isSelected = selection.source?.from === position;
-        const marker = <SpotMarker spot={spot} metrics={metrics} isSelected={isSelected} />;
-        const buttonProps = {
-            'aria-label': describeSpot(t, spot),
-            onPress: () => selection.pressSpot(spot),
-            style: getMarkerFrame(center, metrics),
-        };
-        return (
-            <Fragment key={position}>
-                <SpotHighlight
-                    position={position}
-                    center={center}
-                    diameter={metrics.diameter}
-                    values={values}
-                    selection={selection.source}
-                />
-                {player ? (
-                    <Draggable
-                        {...buttonProps}
-                        controller={controller}
-                        source={createDragSource(player, position)}
-                        isSelected={isSelected}
-                        onDrop={selection.applyMove}
-                    >
-                        {marker}
-                    </Draggable>
-                ) : (
-                    <Touchable {...buttonProps}>{marker}</Touchable>
-                )}
-            </Fragment>
-        );
-    }
 
     return (
         <View testID="field-area" onLayout={handleLayout} style={styles.area}>
             <View ref={fieldRef} testID="field" collapsable={false} style={[styles.field, size]}>
                 <FieldBackground borderRadius={RADIUS.card} />
-                {getFieldSpots(lineup, roster).map(renderSpot)}
+                {size &&
+                    getFieldSpots(lineup, roster).map((spot) => (
+                        <EditableSpot
+                            key={spot.position}
+                            spot={spot}
+                            center={getSpotCenter(spot.position, lineup.outfielderCount, size)}
+                            metrics={getMarkerMetrics(size)}
+                            controller={controller}
+                            isSelected={source?.from === spot.position}
+                            isSuggested={source !== null && playsPosition(source, spot.position)}
+                            onPress={selection.pressSpot}
+                            onDrop={selection.applyMove}
+                        />
+                    ))}
             </View>
         </View>
     );

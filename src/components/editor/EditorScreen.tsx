@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,39 +10,18 @@ import { useRouteLineup } from '../../hooks/useRouteLineup';
 import { formatLineupSummary } from '../../i18n/lineupSummary';
 import { selectRoster, selectTeam, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { HeaderButton, NotFoundScreen, Screen, SegmentedControl } from '../common';
+import { NotFoundScreen, Screen, SegmentedControl } from '../common';
 import { useGameEdit } from '../gameDay/useGameEdit';
 import { useKeepAwake } from '../gameDay/useKeepAwake';
 import { InningsTab } from '../innings/InningsTab';
 import { DhToggle } from './DhToggle';
 import type { EditorContext, EditorSheet } from './editorContext';
+import { EditorHeaderActions } from './EditorHeaderActions';
 import { EditorSheets } from './EditorSheets';
 import { LineupBoard } from './LineupBoard';
 import { StatusRow } from './StatusRow';
-import { useUndoRedo } from './useUndoRedo';
 
 type EditorView = 'field' | 'order' | 'innings';
-
-function HeaderActions({ editor: { lineup, setSheet } }: { editor: EditorContext }): ReactElement {
-    const { t } = useTranslation();
-    const { canUndo, undo } = useUndoRedo(lineup.id);
-    return (
-        <>
-            <HeaderButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
-            <HeaderButton
-                icon="history"
-                label={t('editor.history')}
-                onPress={() => router.navigate(`/lineup/${lineup.id}/history`)}
-            />
-            <HeaderButton
-                icon="export-variant"
-                label={t('editor.share')}
-                onPress={() => router.navigate(`/lineup/${lineup.id}/share`)}
-            />
-            <HeaderButton icon="dots-vertical" label={t('editor.more')} onPress={() => setSheet({ type: 'menu' })} />
-        </>
-    );
-}
 
 function Editor({ lineup }: { lineup: Lineup }): ReactElement {
     const { t } = useTranslation();
@@ -70,7 +48,7 @@ function Editor({ lineup }: { lineup: Lineup }): ReactElement {
             isFullWidth
             title={lineup.title}
             subtitle={formatLineupSummary(t, language, teamName, lineup)}
-            actions={<HeaderActions editor={editor} />}
+            actions={<EditorHeaderActions lineupId={lineup.id} setSheet={setSheet} />}
         >
             <View style={styles.controls}>
                 <SegmentedControl

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
-import { movePlayer, type LineupPlayer, type PlayerMove } from '../../domain/lineup';
+import { isSpotPosition, movePlayer, type LineupPlayer, type PlayerMove } from '../../domain/lineup';
 import type { SpotPosition } from '../../domain/positions';
 import type { Lineup, LineupSlot } from '../../domain/records';
 import { useAdapters } from '../../services/adapters';
@@ -9,7 +10,10 @@ import type { DragSource } from './drag/useDragController';
 import type { EditorContext } from './editorContext';
 import { createPickerEdit } from './pickerTarget';
 
-/** The tap equivalent of dragging: the first tap selects a player, and the second says where the player goes. */
+/**
+ * The tap equivalent of dragging: the first tap selects a player, and the second says where the player goes.
+ * The functions that markers and bench tiles take keep their identity, so that an edit renders only those that it changes.
+ */
 export interface Selection {
     source: DragSource | null;
     clearSelection: () => void;
@@ -45,35 +49,41 @@ export function useSelection({ lineup, applyEdit, setSheet }: EditorContext): Se
         void applyEdit(movePlayer(playerMove));
     }
 
+    function pressSpot({ position, player }: FieldSpot): void {
+        if (source && source.from !== position) {
+            applyMove({ playerId: source.playerId, from: source.from, to: position });
+        } else if (player) {
+            toggleSource(createDragSource(player, position));
+        } else {
+            setSheet({ type: 'picker', target: { type: 'spot', position } });
+        }
+    }
+
+    function pressBenchPlayer(player: LineupPlayer): void {
+        if (source?.from) {
+            applyMove({ playerId: player.id, to: source.from });
+        } else {
+            toggleSource(createDragSource(player));
+        }
+    }
+
+    function pressSlot({ order, playerId, position }: LineupSlot): void {
+        clearSelection();
+        if (!source || source.from) {
+            setSheet(playerId ? { type: 'slotActions', order } : { type: 'picker', target: { type: 'slot', order } });
+        } else if (playerId && isSpotPosition(position)) {
+            applyMove({ playerId: source.playerId, to: position });
+        } else {
+            void applyEdit(createPickerEdit({ type: playerId ? 'substitute' : 'slot', order }, source.playerId));
+        }
+    }
+
     return {
         source,
         clearSelection,
-        applyMove,
-        pressSpot: ({ position, player }) => {
-            if (source && source.from !== position) {
-                applyMove({ playerId: source.playerId, from: source.from, to: position });
-            } else if (player) {
-                toggleSource(createDragSource(player, position));
-            } else {
-                setSheet({ type: 'picker', target: { type: 'spot', position } });
-            }
-        },
-        pressBenchPlayer: (player) => {
-            if (source?.from) {
-                applyMove({ playerId: player.id, to: source.from });
-            } else {
-                toggleSource(createDragSource(player));
-            }
-        },
-        pressSlot: ({ order, playerId, position }) => {
-            clearSelection();
-            if (!source || source.from) {
-                setSheet(playerId ? { type: 'slotActions', order } : { type: 'picker', target: { type: 'slot', order } });
-            } else if (playerId && position && position !== 'EH') {
-                applyMove({ playerId: source.playerId, to: position });
-            } else {
-                void applyEdit(createPickerEdit({ type: playerId ? 'substitute' : 'slot', order }, source.playerId));
-            }
-        },
+        applyMove: useLatestCallback(applyMove),
+        pressSpot: useLatestCallback(pressSpot),
+        pressBenchPlayer: useLatestCallback(pressBenchPlayer),
+        pressSlot,
     };
 }

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { memo, useImperativeHandle, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -11,7 +11,8 @@ const DIAMETER = 58;
 const FINGER_OFFSET = 32;
 
 /** The disc that follows the finger. It is drawn in the editor's container, because the bench's scroll view would clip it. */
-export function LiftedDisc({ controller: { values, liftedDiscRef } }: { controller: DragController }): ReactElement {
+export const LiftedDisc = memo(function LiftedDisc({ controller }: { controller: DragController }): ReactElement {
+    const { values, liftedDiscRef } = controller;
     const [jerseyNumber, setJerseyNumber] = useState('');
     useImperativeHandle(liftedDiscRef, () => ({ setJerseyNumber }), []);
     const positionStyle = useAnimatedStyle(() => {
@@ -28,7 +29,7 @@ export function LiftedDisc({ controller: { values, liftedDiscRef } }: { controll
             <PlayerDisc jerseyNumber={jerseyNumber} diameter={DIAMETER} borderColor={BRAND_COLORS.amber} />
         </Animated.View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     disc: {

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getRosterPosition, type SpotPosition } from '../../../domain/positions';
 import { BRAND_COLORS } from '../../../styles/colors';
 import type { Point } from '../../../styles/fieldDrawing';
-import type { DragSource, DragValues } from './useDragController';
+import type { DragValues } from './useDragController';
 
 const RING_WIDTH = 3;
 const RING_MARGIN = 6;
@@ -16,18 +16,19 @@ interface SpotHighlightProps {
     center: Point;
     diameter: number;
     values: DragValues;
-    selection: DragSource | null;
+    /** The selected player plays this position. A dragged player takes precedence. */
+    isSuggested: boolean;
 }
 
 /** A ring around a spot that the dragged or selected player plays. It grows into a glow while the spot is the drop target. */
-export function SpotHighlight({ position, center, diameter, values, selection }: SpotHighlightProps): ReactElement {
+export function SpotHighlight({ position, center, diameter, values, isSuggested }: SpotHighlightProps): ReactElement {
     const rosterPosition = getRosterPosition(position);
     const radius = diameter / 2 + RING_MARGIN;
     const highlightStyle = useAnimatedStyle(() => {
-        const source = values.source.get() ?? selection;
+        const hasRing = values.source.get()?.positions.includes(rosterPosition) ?? isSuggested;
         const isTarget = values.target.get() === position;
         return {
-            opacity: isTarget || source?.positions.includes(rosterPosition) ? 1 : 0,
+            opacity: isTarget || hasRing ? 1 : 0,
             backgroundColor: isTarget ? BRAND_COLORS.amberGlow : 'transparent',
             transform: [{ scale: isTarget ? GLOW_SCALE : 1 }],
         };
