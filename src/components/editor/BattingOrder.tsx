@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
@@ -19,6 +19,18 @@ const MAX_ACTIVATION_MOVEMENT = 60;
 function getSlotKey({ playerId, order }: LineupSlot): string {
     return playerId ?? `empty:${order}`;
 }
+
+/** Hidden from screen readers, which get "Move up" and "Move down" in the row's sheet. */
+const ReorderHandle = memo(function ReorderHandle({ order }: { order: number }): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <Sortable.Handle>
+            <View aria-hidden testID={`reorder-${order}`} style={styles.handle}>
+                <Icon name="drag-horizontal-variant" color={colors.onSurfaceVariant} />
+            </View>
+        </Sortable.Handle>
+    );
+});
 
 export function BattingOrder({ editor, selection }: { editor: EditorContext; selection: Selection }): ReactElement {
     const { lineup, roster, applyEdit, setSheet } = editor;
@@ -55,15 +67,7 @@ export function BattingOrder({ editor, selection }: { editor: EditorContext; sel
                         )
                     }
                 />
-                {order === PITCHER_ORDER ? (
-                    <View style={styles.handle} />
-                ) : (
-                    <Sortable.Handle>
-                        <View aria-hidden testID={`reorder-${order}`} style={styles.handle}>
-                            <Icon name="drag-horizontal-variant" color={colors.onSurfaceVariant} />
-                        </View>
-                    </Sortable.Handle>
-                )}
+                {order === PITCHER_ORDER ? <View style={styles.handle} /> : <ReorderHandle order={order} />}
             </View>
         );
     }

@@ -17,6 +17,8 @@ import { Draggable } from './drag/Draggable';
 import type { DragController } from './drag/useDragController';
 import { createDragSource } from './useSelection';
 
+/** The height is that with text at `COMPACT_FONT_SCALE`. */
+export const TILE_SIZE = { width: 74, height: 90 };
 const DISC_DIAMETER = 46;
 const NAME_WIDTH = 70;
 const MAX_NAME_FONT_SIZE = 14;
@@ -102,7 +104,7 @@ export function AddBenchPlayerButton({ onPress }: { onPress: () => void }): Reac
 }
 
 const styles = StyleSheet.create({
-    tile: { width: 74, alignItems: 'center', paddingHorizontal: 2 },
+    tile: { width: TILE_SIZE.width, alignItems: 'center', paddingHorizontal: 2 },
     addDisc: {
         width: DISC_DIAMETER,
         height: DISC_DIAMETER,

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SPACING } from '../../styles/metrics';
+import { MIN_FIELD_ASPECT_RATIO } from '../field/fieldLayout';
 import { BattingOrder } from './BattingOrder';
 import { Bench } from './Bench';
 import { LiftedDisc } from './drag/LiftedDisc';
@@ -9,6 +11,9 @@ import { EditableField } from './EditableField';
 import type { EditorContext } from './editorContext';
 import { StatusRow } from './StatusRow';
 import { useSelection } from './useSelection';
+
+// From this ratio of the window's height to its width, a tablet has room for the bench in the field's column.
+const TALL_WINDOW_RATIO = 1.2;
 
 interface LineupBoardProps {
     editor: EditorContext;
@@ -21,6 +26,11 @@ export function LineupBoard({ editor, hasField, hasOrder }: LineupBoardProps): R
     const selection = useSelection(editor);
     const controller = useDragController(editor.lineup);
     const { containerRef } = controller;
+    const { width, height } = useWindowDimensions();
+    const isBenchInColumn = hasField && hasOrder && height >= TALL_WINDOW_RATIO * width;
+    const bench = (
+        <Bench editor={editor} selection={selection} controller={controller} canDrag={hasField} isTall={isBenchInColumn} />
+    );
 
     return (
         <View ref={containerRef} collapsable={false} style={styles.board}>
@@ -28,7 +38,10 @@ export function LineupBoard({ editor, hasField, hasOrder }: LineupBoardProps): R
             <View style={styles.columns}>
                 {hasField && (
                     <View style={styles.fieldColumn}>
-                        <EditableField editor={editor} selection={selection} controller={controller} />
+                        <View style={isBenchInColumn ? styles.fieldOverBench : styles.board}>
+                            <EditableField editor={editor} selection={selection} controller={controller} />
+                        </View>
+                        {isBenchInColumn && <View style={styles.columnBench}>{bench}</View>}
                     </View>
                 )}
                 {hasOrder && (
@@ -37,7 +50,7 @@ export function LineupBoard({ editor, hasField, hasOrder }: LineupBoardProps): R
                     </View>
                 )}
             </View>
-            <Bench editor={editor} selection={selection} controller={controller} canDrag={hasField} />
+            {!isBenchInColumn && bench}
             <LiftedDisc controller={controller} />
         </View>
     );
@@ -47,5 +60,7 @@ const styles = StyleSheet.create({
     board: { flex: 1 },
     columns: { flex: 1, flexDirection: 'row' },
     fieldColumn: { flex: 6 },
+    fieldOverBench: { width: '100%', aspectRatio: MIN_FIELD_ASPECT_RATIO },
+    columnBench: { flex: 1, marginLeft: SPACING.md },
     orderColumn: { flex: 5 },
 });

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -37,16 +38,20 @@ function getCaption(t: TFunction, { lineup, roster, slot }: SlotRowProps, player
     return captions.filter(Boolean).join(' · ');
 }
 
-export function SlotRow(props: SlotRowProps): ReactElement {
-    const { lineup, roster, slot, onPress, onLongPress } = props;
-    const { t } = useTranslation();
-    const { colors } = useAppTheme();
-    const player = slot.playerId === null ? null : resolvePlayer(lineup, roster, slot.playerId);
-    const caption = player ? getCaption(t, props, player) : '';
-    const prompt = slot.order === PITCHER_ORDER ? t('editor.emptyPitcher') : t('editor.emptySlot');
-    const emptyText = onPress ? prompt : t('editor.open');
+interface SlotContentProps {
+    slot: LineupSlot;
+    player: LineupPlayer | null;
+    caption: string;
+    emptyText: string;
+    isSkipped: boolean;
+    isEditable: boolean;
+}
 
-    const content = (
+/** Compares its props by value, because each edit derives new `player` objects. */
+const SlotContent = memo(function SlotContent(props: SlotContentProps): ReactElement {
+    const { slot, player, caption, emptyText, isSkipped, isEditable } = props;
+    const { colors } = useAppTheme();
+    return (
         <>
             <Numeral size={22} color={colors.orderText} style={styles.order}>
                 {slot.order === PITCHER_ORDER ? '–' : slot.order}
@@ -55,14 +60,14 @@ export function SlotRow(props: SlotRowProps): ReactElement {
                 <JerseyBadge jerseyNumber={player.jerseyNumber} />
             ) : (
                 <View style={[styles.emptyBadge, { borderColor: colors.outline }]}>
-                    {onPress && <Icon name="plus" size={20} color={colors.onSurfaceVariant} />}
+                    {isEditable && <Icon name="plus" size={20} color={colors.onSurfaceVariant} />}
                 </View>
             )}
             <View style={styles.texts}>
                 <Text
                     variant={player ? 'labelLarge' : 'bodyLarge'}
                     numberOfLines={2}
-                    style={[!player && { color: colors.onSurfaceVariant }, isSlotSkipped(lineup, slot) && styles.skippedName]}
+                    style={[!player && { color: colors.onSurfaceVariant }, isSkipped && styles.skippedName]}
                 >
                     {player?.name ?? emptyText}
                 </Text>
@@ -74,6 +79,26 @@ export function SlotRow(props: SlotRowProps): ReactElement {
             </View>
             {slot.position && <PositionBadge position={slot.position} isSecondary={!player} />}
         </>
+    );
+}, isEqual);
+
+export function SlotRow(props: SlotRowProps): ReactElement {
+    const { lineup, roster, slot, onPress, onLongPress } = props;
+    const { t } = useTranslation();
+    const player = slot.playerId === null ? null : resolvePlayer(lineup, roster, slot.playerId);
+    const caption = player ? getCaption(t, props, player) : '';
+    const prompt = slot.order === PITCHER_ORDER ? t('editor.emptyPitcher') : t('editor.emptySlot');
+    const emptyText = onPress ? prompt : t('editor.open');
+
+    const content = (
+        <SlotContent
+            slot={slot}
+            player={player}
+            caption={caption}
+            emptyText={emptyText}
+            isSkipped={isSlotSkipped(lineup, slot)}
+            isEditable={onPress !== undefined}
+        />
     );
     if (!onPress) {
         return (

@@ -2,9 +2,9 @@ import type { OutfielderCount, SpotPosition } from '../../domain/positions';
 import type { Size } from '../../hooks/useLayoutSize';
 import { FIELD_HEIGHT, FIELD_WIDTH, getSpotPoint, type Point } from '../../styles/fieldDrawing';
 
-// A short or narrow screen stretches the field by up to this ratio, which keeps the name labels apart.
-const MAX_STRETCH = 1.3;
-const MAX_VERTICAL_STRETCH = 1.12;
+// A short or narrow screen stretches the field within these limits, which keeps the name labels apart.
+const MAX_FIELD_ASPECT_RATIO = (FIELD_WIDTH / FIELD_HEIGHT) * 1.3;
+export const MIN_FIELD_ASPECT_RATIO = FIELD_WIDTH / FIELD_HEIGHT / 1.12;
 const MAX_MARKER_SCALE = 1.3;
 
 export interface MarkerMetrics {
@@ -16,10 +16,9 @@ export interface MarkerMetrics {
 
 /** Returns the largest field size within `available`. */
 export function fitField(available: Size): Size {
-    const aspectRatio = FIELD_WIDTH / FIELD_HEIGHT;
     return {
-        width: Math.min(available.width, available.height * aspectRatio * MAX_STRETCH),
-        height: Math.min(available.height, (available.width / aspectRatio) * MAX_VERTICAL_STRETCH),
+        width: Math.min(available.width, available.height * MAX_FIELD_ASPECT_RATIO),
+        height: Math.min(available.height, available.width / MIN_FIELD_ASPECT_RATIO),
     };
 }
 
