@@ -21,7 +21,7 @@ const PRESS_SETTLE_MS = 200;
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getSpot = (page: Page, positionName: string) => page.getByRole('button', { name: new RegExp(`^${positionName}:`) });
-const getSlot = (page: Page, order: number) => page.getByRole('button', { name: new RegExp(`^Batting ${order}\\b`) });
+const getSlot = (page: Page, order: number) => page.getByRole('button', { name: new RegExp(`^Batting ${order}\\D`) });
 const getBenchPlayer = (page: Page, name: string) => page.getByTestId('bench').getByRole('button', { name });
 
 async function openEditor(page: Page, lineup = buildLineup(), playerCount = 20) {
@@ -118,6 +118,26 @@ test.describe('on a 360×640 phone with a 20-player bench', () => {
         await dragByTouch(page, getSpot(page, 'Left field'), page.getByTestId('bench'));
 
         await expect(getSpot(page, 'Left field')).toHaveAccessibleName('Left field: Open');
+    });
+});
+
+test.describe('on an upright tablet', () => {
+    test.use({ viewport: { width: 768, height: 1024 } });
+
+    test('the bench shows all 13 players without scrolling', async ({ page }) => {
+        await openEditor(page, buildLineup(), 13);
+
+        for (const { name } of buildRoster(13)) {
+            await expect(getBenchPlayer(page, name)).toBeInViewport({ ratio: 1 });
+        }
+    });
+
+    test('a player is dragged from the bench’s last row to a spot', async ({ page }) => {
+        await openEditor(page, buildLineup(), 13);
+
+        await dragByTouch(page, getBenchPlayer(page, 'Ava Reyes'), getSpot(page, 'Left field'));
+
+        await expect(getSpot(page, 'Left field')).toHaveAccessibleName(/Ava Reyes/);
     });
 });
 

@@ -78,6 +78,6 @@ export function openOrderView(): Promise<void> {
 }
 
 export async function longPressSlot(order: number): Promise<void> {
-    fireEvent(screen.getByRole('button', { name: new RegExp(`^Batting ${order}\\b`) }), 'longPress');
+    fireEvent(screen.getByRole('button', { name: new RegExp(`^Batting ${order}\\D`) }), 'longPress');
     await flushUpdates();
 }

@@ -1,6 +1,7 @@
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '../domain/records';
+import { DATE_LOCALES } from './dates';
 import * as english from './en';
 import * as japanese from './ja';
 
@@ -22,5 +23,7 @@ export function createI18n(language: Language): i18n {
         // Native text needs no escaping; printable documents escape the whole translated string.
         interpolation: { escapeValue: false },
     });
+    // i18next's own ordinal suffixes need `Intl.PluralRules`.
+    instance.services.formatter?.add('ordinal', (value: number) => DATE_LOCALES[language].localize.ordinalNumber(value));
     return instance;
 }

@@ -12,6 +12,6 @@ it('gives the pitcher’s slot to the DH and shows ten players', async () => {
 
     expect(within(screen.getByTestId('field')).getAllByRole('button', { name: /number/ })).toHaveLength(10);
     await openOrderView();
-    expect(screen.getByRole('button', { name: /^Batting 1 · Designated hitter: Dev Patel/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Batting 1st · Designated hitter: Dev Patel/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Does not bat · Pitcher: Noah Kim/ })).toBeOnTheScreen();
 });

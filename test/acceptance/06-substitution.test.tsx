@@ -11,6 +11,6 @@ it('substitutes slot 4 in two touches, keeping the position and logging the chan
     await longPressSlot(4);
     await pressButton(/Dev Patel/);
 
-    expect(screen.getByRole('button', { name: /^Batting 4 · Second base: Dev Patel/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Batting 4th · Second base: Dev Patel/ })).toBeOnTheScreen();
     expect(editor.getLineup().substitutions).toMatchObject([{ order: 4, outPlayerId: 'player-4', inPlayerId: 'player-10' }]);
 });

@@ -106,7 +106,7 @@ export function BattingOrder({ editor, selection }: { editor: EditorContext; sel
 
 const styles = StyleSheet.create({
     scroll: { flex: 1 },
-    content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+    content: { gap: SPACING.sm, paddingBottom: SPACING.md },
     card: { paddingHorizontal: 0, overflow: 'hidden' },
     // The card's own border replaces the last row's divider.
     rows: { marginBottom: -1 },

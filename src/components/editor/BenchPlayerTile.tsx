@@ -18,7 +18,7 @@ import type { DragController } from './drag/useDragController';
 import { createDragSource } from './useSelection';
 
 /** The height is that with text at `COMPACT_FONT_SCALE`. */
-export const TILE_SIZE = { width: 74, height: 90 };
+export const TILE_SIZE = { width: 74, height: 88 };
 const DISC_DIAMETER = 46;
 const NAME_WIDTH = 70;
 const MAX_NAME_FONT_SIZE = 14;

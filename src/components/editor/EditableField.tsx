@@ -49,6 +49,6 @@ export function EditableField({ editor: { lineup, roster }, selection, controlle
 }
 
 const styles = StyleSheet.create({
-    area: { flex: 1, alignItems: 'center', marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+    area: { flex: 1, alignItems: 'center', marginBottom: SPACING.sm },
     field: { position: 'absolute' },
 });

@@ -33,15 +33,15 @@ export function LineupBoard({ editor, hasField, hasOrder }: LineupBoardProps): R
     );
 
     return (
-        <View ref={containerRef} collapsable={false} style={styles.board}>
+        <View ref={containerRef} collapsable={false} style={styles.fill}>
             <StatusRow editor={editor} selection={selection} />
             <View style={styles.columns}>
                 {hasField && (
                     <View style={styles.fieldColumn}>
-                        <View style={isBenchInColumn ? styles.fieldOverBench : styles.board}>
+                        <View style={isBenchInColumn ? styles.fieldOverBench : styles.fill}>
                             <EditableField editor={editor} selection={selection} controller={controller} />
                         </View>
-                        {isBenchInColumn && <View style={styles.columnBench}>{bench}</View>}
+                        {isBenchInColumn && bench}
                     </View>
                 )}
                 {hasOrder && (
@@ -57,10 +57,9 @@ export function LineupBoard({ editor, hasField, hasOrder }: LineupBoardProps): R
 }
 
 const styles = StyleSheet.create({
-    board: { flex: 1 },
-    columns: { flex: 1, flexDirection: 'row' },
+    fill: { flex: 1 },
+    columns: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md },
     fieldColumn: { flex: 6 },
     fieldOverBench: { width: '100%', aspectRatio: MIN_FIELD_ASPECT_RATIO },
-    columnBench: { flex: 1, marginLeft: SPACING.md },
-    orderColumn: { flex: 5 },
+    orderColumn: { flex: 5, minWidth: 280 },
 });

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { addGuest, type LineupEdit } from '../../domain/lineup';
-import { MAX_NAME_LENGTH, playerSchema } from '../../domain/records';
+import { playerSchema } from '../../domain/records';
 import { useAdapters } from '../../services/adapters';
 import { createPlayer, useAppDispatch } from '../../state';
-import { SPACING } from '../../styles/metrics';
-import { TextField, ToggleRow } from '../common';
+import { ToggleRow } from '../common';
 import { FormSheet } from '../forms';
+import { NameAndNumberFields } from '../players/NameAndNumberFields';
 import type { EditorContext } from './editorContext';
 
 const newPlayerSchema = playerSchema.pick({ name: true, jerseyNumber: true });
@@ -38,11 +37,11 @@ export function NewPlayerSheet({
     // One id for the sheet's lifetime, so that a double tap adds one player.
     const [playerId] = useState(generateId);
     const [isGuest, setIsGuest] = useState(isGuestByDefault);
-    const { control, handleSubmit, formState } = useForm({
+    const form = useForm({
         resolver: zodResolver(newPlayerSchema),
         defaultValues: { name: '', jerseyNumber: '' },
     });
-    const submitPlayer = handleSubmit(async (values) => {
+    const submitPlayer = form.handleSubmit(async (values) => {
         const entryEdit = createEntryEdit?.(playerId);
         if (isGuest) {
             if (await applyEdit(addGuest({ ...values, playerId }, entryEdit))) {
@@ -61,28 +60,13 @@ export function NewPlayerSheet({
         <FormSheet
             title={t(isGuest ? 'gameDay.attendance.addGuest' : 'editor.newPlayer.title')}
             submitLabel={t('editor.newPlayer.add')}
-            isDirty={formState.isDirty}
+            isDirty={form.formState.isDirty}
             onSubmit={submitPlayer}
             onDismiss={onDismiss}
         >
-            <View style={styles.fields}>
-                <TextField
-                    control={control}
-                    name="name"
-                    label={t('editor.newPlayer.name')}
-                    lengthLimit={MAX_NAME_LENGTH}
-                    autoFocus
-                    autoCapitalize="words"
-                    style={styles.name}
-                />
-                <TextField
-                    control={control}
-                    name="jerseyNumber"
-                    label={t('editor.newPlayer.number')}
-                    inputMode="numeric"
-                    style={styles.number}
-                />
-            </View>
+            <FormProvider {...form}>
+                <NameAndNumberFields autoFocus />
+            </FormProvider>
             <ToggleRow
                 title={t('gameDay.attendance.guestOnly')}
                 description={t('gameDay.attendance.guestOnlyHint')}
@@ -92,9 +76,3 @@ export function NewPlayerSheet({
         </FormSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    fields: { flexDirection: 'row', gap: SPACING.md },
-    name: { flex: 2 },
-    number: { flex: 1 },
-});

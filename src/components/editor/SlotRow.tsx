@@ -21,7 +21,7 @@ interface SlotRowProps {
     onLongPress?: () => void;
 }
 
-/** Returns a line such as "Batting 4 · Catcher". */
+/** Returns a line such as "Batting 4th · Catcher". */
 export function describeSlot(t: TFunction, { order, position }: LineupSlot): string {
     const battingText = order === PITCHER_ORDER ? t('editor.nonBattingPitcher') : t('editor.battingOrder', { order });
     return position ? `${battingText} · ${t(`positions.${position}`)}` : battingText;

@@ -19,7 +19,7 @@ export const editor = {
     out: 'Out',
     skipped: 'Absent, skipped',
     substituteFor: 'for {{player}}',
-    battingOrder: 'Batting {{order}}',
+    battingOrder: 'Batting {{order, ordinal}}',
     nonBattingPitcher: 'Does not bat',
     emptySlot: 'Add a batter',
     emptyPitcher: 'Add a pitcher',
@@ -56,12 +56,12 @@ export const editor = {
     },
     picker: {
         substituteTitle: 'Substitute for {{name}}',
-        slotTitle: 'Who bats in slot {{order}}?',
+        slotTitle: 'Who bats {{order, ordinal}}?',
         playsPosition: 'Plays {{position}}',
         restOfBench: 'Rest of the bench',
         bench: 'Bench',
         inLineup: 'Already in the lineup',
         newPlayer: 'Add a new player',
     },
-    newPlayer: { title: 'New player', name: 'Name', number: 'Number', add: 'Add' },
+    newPlayer: { title: 'New player', add: 'Add' },
 };

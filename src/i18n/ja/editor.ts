@@ -65,5 +65,5 @@ export const editor: typeof english = {
         inLineup: '出場中の選手',
         newPlayer: '新しい選手を追加',
     },
-    newPlayer: { title: '新しい選手', name: '名前', number: '背番号', add: '追加' },
+    newPlayer: { title: '新しい選手', add: '追加' },
 };

@@ -100,7 +100,7 @@ describe('tapping', () => {
         const editor = await renderEditor(buildFullLineup());
         await openOrderView();
 
-        await pressButton(/^Batting 2 /);
+        await pressButton(/^Batting 2nd /);
         await pressButton('Move up');
 
         expect(getBatterIds(editor.getLineup()).slice(0, 2)).toEqual(['player-2', 'player-1']);
@@ -155,7 +155,7 @@ describe('the substitute picker', () => {
         await typeText('Name', 'Yui Hara');
         await pressButton('Add');
 
-        expect(screen.getByRole('button', { name: 'Batting 2 · Catcher: Yui Hara' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Batting 2nd · Catcher: Yui Hara' })).toBeOnTheScreen();
     });
 });
 
