@@ -2,7 +2,7 @@
 // Prints one JSON line for each file: the rows that the review table shows, or the reason for the refusal.
 import { readFileSync } from 'node:fs';
 
-import { parseRosterFile } from '../../src/domain/roster/parseRoster';
+import { parseRosterFile } from '../../src/domain/roster/parseRosterFile';
 import { findRowErrors, readRows, toRosterPlayer } from '../../src/domain/roster/rows';
 
 for (const path of process.argv.slice(2)) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { changeColumnRole } from '../../domain/roster/columnRoles';
 import { COLUMN_ROLES, type ColumnRole, type RosterTable } from '../../domain/roster/types';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -13,7 +14,7 @@ const MAX_SAMPLE_LENGTH = 20;
 
 interface ColumnsSheetProps {
     table: RosterTable;
-    onChange: (columnIndex: number, role: ColumnRole) => void;
+    onChange: (roles: ColumnRole[]) => void;
     onDismiss: () => void;
 }
 
@@ -69,7 +70,7 @@ export function ColumnsSheet({ table, onChange, onDismiss }: ColumnsSheetProps):
                                     label={t(`rosterImport.roles.${option}`)}
                                     isSelected={option === role}
                                     onPress={() => {
-                                        onChange(index, option);
+                                        onChange(changeColumnRole(table.roles, index, option));
                                         setOpenIndex(null);
                                     }}
                                 />

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createReview, getRowStatuses, resolveTags, updateReview } from '../../domain/roster/review';
+import type { ColumnRole } from '../../domain/roster/types';
 import { createSearchKey } from '../../domain/text';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
@@ -13,7 +14,7 @@ import { ActionSheet, Banner, Button, HeaderButton, Screen, Sheet } from '../com
 import { ColumnsSheet } from './ColumnsSheet';
 import { PhotoPanel } from './PhotoPanel';
 import { ProblemNotice } from './ProblemNotice';
-import { TargetTeamCard } from './ReviewSummary';
+import { NameOrderBanner, TargetTeamCard } from './ReviewSummary';
 import { ReviewTable } from './ReviewTable';
 import { RowDetailsSheet } from './RowDetailsSheet';
 import { TargetTeamSheet } from './TargetTeamSheet';
@@ -82,6 +83,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
         leaveScreen();
     }
 
+    const changeRoles = (roles: ColumnRole[]): void => dispatch({ type: 'changeRoles', roles });
     const closeSheet = (): void => setSheet(null);
     const sourceName =
         photos.length > 0
@@ -120,6 +122,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
                 onOpenDetails={setDetailsRowId}
             >
                 <TargetTeamCard teamName={team?.name} onPress={() => openSheet('team')} />
+                <NameOrderBanner table={review.table} onChangeRoles={changeRoles} />
             </ReviewTable>
             {/* Unlike `BottomBar`, this bar stays under the keyboard, which leaves that height to the photo and the cells. */}
             <View style={[styles.bottomBar, { paddingBottom: insets.bottom + SPACING.md }]}>
@@ -135,13 +138,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
             </View>
 
             {sheet === 'team' && <TargetTeamSheet teamId={teamId} onChange={onChangeTeam} onDismiss={closeSheet} />}
-            {sheet === 'columns' && (
-                <ColumnsSheet
-                    table={review.table}
-                    onChange={(columnIndex, role) => dispatch({ type: 'changeColumn', columnIndex, role })}
-                    onDismiss={closeSheet}
-                />
-            )}
+            {sheet === 'columns' && <ColumnsSheet table={review.table} onChange={changeRoles} onDismiss={closeSheet} />}
             {sheet === 'addPage' && (
                 <ActionSheet
                     title={t('rosterImport.photo.addPage')}

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { findAmbiguousName, swapNameRoles } from '../../domain/roster/columnRoles';
 import type { RowStatus } from '../../domain/roster/review';
+import type { ColumnRole, RosterTable } from '../../domain/roster/types';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Card, Icon, StatusBadge, Touchable } from '../common';
+import { Banner, Card, Icon, StatusBadge, Touchable } from '../common';
 
 const COUNTERS = [
     { key: 'readyCount', tone: 'success', matches: ({ isSelected }: RowStatus) => isSelected },
@@ -32,6 +34,28 @@ export function TargetTeamCard({ teamName, onPress }: { teamName: string | undef
     );
 }
 
+interface NameOrderBannerProps {
+    table: RosterTable;
+    onChangeRoles: (roles: ColumnRole[]) => void;
+}
+
+/** Shows how two unlabelled name columns were read, and offers the other order. */
+export function NameOrderBanner({ table, onChangeRoles }: NameOrderBannerProps): ReactElement | null {
+    const { t } = useTranslation();
+    const name = findAmbiguousName(table);
+    return (
+        name && (
+            <Banner
+                role="alert"
+                tone="warning"
+                message={t('rosterImport.review.nameOrder', name)}
+                action={{ label: t('rosterImport.review.swapNames'), onPress: () => onChangeRoles(swapNameRoles(table.roles)) }}
+                style={styles.banner}
+            />
+        )
+    );
+}
+
 /** Pressing a count shows the first row that it counts. */
 export function RowCounts({ statuses, onShowRow }: { statuses: RowStatus[]; onShowRow: (index: number) => void }): ReactElement {
     const { t } = useTranslation();
@@ -54,6 +78,7 @@ export function RowCounts({ statuses, onShowRow }: { statuses: RowStatus[]; onSh
 const styles = StyleSheet.create({
     team: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     teamName: { flex: 1 },
+    banner: { marginTop: SPACING.sm },
     counts: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
     count: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -17,7 +17,7 @@ type CellField = 'jerseyNumber' | 'name' | 'positions';
 
 const CELLS: { field: CellField; errors: RowError[]; inputProps: TextInputProps }[] = [
     { field: 'jerseyNumber', errors: ['jerseyNumber'], inputProps: { inputMode: 'numeric', selectTextOnFocus: true } },
-    { field: 'name', errors: ['nameMissing', 'nameTooLong'], inputProps: { autoCapitalize: 'words' } },
+    { field: 'name', errors: ['nameMissing', 'nameUndecodable', 'nameTooLong'], inputProps: { autoCapitalize: 'words' } },
     { field: 'positions', errors: [], inputProps: { autoCapitalize: 'characters' } },
 ];
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { parseRosterFile, parseRosterLines, parseRosterText } from '../../domain/roster/parseRoster';
+import { parseRosterLines, parseRosterText } from '../../domain/roster/parseRoster';
+import type * as FileParser from '../../domain/roster/parseRosterFile';
 import { buildRecognizedRows } from '../../domain/roster/recognizedRows';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT, type RosterError, type RosterResult, type RosterTable } from '../../domain/roster/types';
 import { useAdapters } from '../../services/adapters';
@@ -31,8 +32,11 @@ function getOutcome(result: RosterResult, origin: Omit<RosterSource, 'table'> = 
     return 'error' in result ? result.error : { table: result.table, ...origin };
 }
 
-function waitForNextFrame(): Promise<unknown> {
-    return new Promise((resolve) => requestAnimationFrame(resolve));
+async function loadFileParser(): Promise<typeof FileParser> {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers 1 MB of jschardet; Jest cannot run import().
+    const fileParser: typeof FileParser = require('../../domain/roster/parseRosterFile');
+    fileParser.preloadDetector();
+    return fileParser;
 }
 
 /** Reads a roster from a file, a photo or text, and calls `onRead` if it fits beside `existingRowCount` rows. */
@@ -62,14 +66,13 @@ export function useRosterSources(onRead: (source: RosterSource) => void, existin
     }
 
     async function readFile(): Promise<Outcome> {
-        const file = await filePicker.pickFile();
+        // The picker is native, so it stays responsive while the parser's loading blocks the JavaScript thread.
+        const [file, { parseRosterFile }] = await Promise.all([filePicker.pickFile(), loadFileParser()]);
         if (!file || file.byteCount > MAX_FILE_BYTES) {
             return file && 'tooLarge';
         }
         setActivity('reading');
-        // The first file also unpacks the encoding detector, which blocks rendering.
-        const [bytes] = await Promise.all([file.readBytes(), waitForNextFrame()]);
-        return getOutcome(parseRosterFile(bytes), { fileName: file.name });
+        return getOutcome(parseRosterFile(await file.readBytes()), { fileName: file.name });
     }
 
     async function readPhoto(getPhoto: () => Promise<PhotoResult>): Promise<Outcome> {

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
-import { hasLetterOrDigit } from './values';
+import { hasLetterOrDigit, normalizeText } from './values';
 
-/** In order of preference when two delimiters split a text equally well. */
-export const DELIMITERS = ['\t', ',', ';', '|', '，', '、'];
+const MAX_COLUMN_COUNT = 256;
+/** The rest of a longer cell or line is not read. */
+export const MAX_TEXT_LENGTH = 300;
 
 // Excel can save a million empty rows, which one replacement removes far faster than papaparse skips them.
 const BLANK_LINES = /^[,;\t \r\n]*[\r\n]/gm;
@@ -55,4 +56,11 @@ export function splitCells(text: string, delimiter: string, maxRowCount: number)
         const parsedLine = parseRows(line, { delimiter, newline }, 1);
         return parsedLine.hasQuoteError ? [line.split(delimiter)] : parsedLine.rows;
     });
+}
+
+/** Returns the normalized cells of the first `maxRowCount` rows. */
+export function readCells(text: string, delimiter: string, maxRowCount: number): string[][] {
+    return splitCells(text, delimiter, maxRowCount).map((cells) =>
+        cells.slice(0, MAX_COLUMN_COUNT).map((cell) => normalizeText(cell.slice(0, MAX_TEXT_LENGTH)))
+    );
 }

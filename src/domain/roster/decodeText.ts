@@ -4,7 +4,7 @@ import { chardet } from 'jschardet';
 // jschardet tests each candidate encoding with the global decoder, and Expo's supports only UTF-8.
 Object.assign(globalThis, { TextDecoder });
 
-/** WHATWG decoder labels by jschardet's lowercase encoding name. */
+/** WHATWG decoder labels by jschardet's canonical encoding name. */
 const DECODER_LABELS: Record<string, string> = {
     'utf-8': 'utf-8',
     'utf-8-sig': 'utf-8',
@@ -12,15 +12,22 @@ const DECODER_LABELS: Record<string, string> = {
     'utf-16-le': 'utf-16le',
     'utf-16-be': 'utf-16be',
     cp932: 'shift_jis',
-    'windows-1252': 'windows-1252',
+    cp1252: 'windows-1252',
 };
 
-/** Returns null when `bytes` is not text. */
-export function decodeText(bytes: Uint8Array): string | null {
+const DETECTION_OPTIONS = {
+    includeEncodings: Object.keys(DECODER_LABELS),
+    compatNames: false,
     // By default only the first 200,000 bytes count, and the first non-ASCII name can come later.
-    const { encoding } = chardet.detect(bytes, {
-        includeEncodings: Object.keys(DECODER_LABELS),
-        maxBytes: Number.MAX_SAFE_INTEGER,
-    });
-    return encoding && legacyHookDecode(bytes, DECODER_LABELS[encoding.toLowerCase()]);
+    maxBytes: Number.MAX_SAFE_INTEGER,
+};
+
+export function decodeText(bytes: Uint8Array): string {
+    // `encoding` is null for a text that starts like a binary format, as "OTTO" does.
+    return legacyHookDecode(bytes, DECODER_LABELS[chardet.detect(bytes, DETECTION_OPTIONS).encoding ?? 'utf-8']);
+}
+
+/** jschardet inflates 23 MB of models at its first non-empty input, which blocks for seconds without a JIT. */
+export function preloadDetector(): void {
+    decodeText(Uint8Array.of(0x20));
 }

@@ -1,4 +1,5 @@
 import { createSearchKey } from '../text';
+import { isNameRole } from './columnRoles';
 import { isPositionText } from './positionWords';
 import type { ColumnRole } from './types';
 import { isJerseyNumber } from './values';
@@ -6,7 +7,7 @@ import { isJerseyNumber } from './values';
 /** When several columns match one role, the highest rank takes precedence: "Player First Name" over "First Name", "背番号" over "No.". */
 export const HEADER_RANKS = { generic: 1, specific: 2, playerPrefix: 3 } as const;
 
-interface HeaderMatch {
+export interface HeaderMatch {
     role: ColumnRole;
     rank: number;
 }
@@ -77,10 +78,6 @@ export function matchHeader(header: string): HeaderMatch | null {
     }
     const keys = [text, text.replace(/[([【※].*/, ''), text.replace(/^(?:氏名|名前|name)\(/, ''), text.replace(ENGLISH_LABEL, '')];
     return keys.map((key) => matchKey(key.replace(/[^\p{L}\p{N}#]/gu, ''))).find(Boolean) ?? null;
-}
-
-export function isNameRole(role: ColumnRole | undefined): boolean {
-    return role === 'name' || role === 'firstName' || role === 'lastName';
 }
 
 /** Returns whether `cells` is a name header followed by innings or positions, as in "Name, 1, 2, 3" and "Name, P, C, 1B". */

@@ -3,7 +3,7 @@ import { isPositionText, joinPositionPhrases } from './positionWords';
 import { PROSE_WORD } from './titles';
 import { hasKanji, hasLetter, isKana, isNameSuffix, normalizeText } from './values';
 
-export type TokenKind = 'word' | 'number' | 'jerseyNumber' | 'position' | 'hands' | 'reading' | 'gap' | 'comma' | 'other';
+type TokenKind = 'word' | 'number' | 'jerseyNumber' | 'position' | 'hands' | 'reading' | 'gap' | 'comma' | 'other';
 
 export interface Token {
     kind: TokenKind;
@@ -25,6 +25,7 @@ const STAFF_WORD =
     /^(?:head|asst\.?|assistant|coach|manager|captain|capt\.?|sub|監督|コーチ|主将|副主将|キャプテン|マネージャー|先発|控え|補欠|ベンチ|助っ人)$/i;
 const NOTE_WORD = new RegExp(`^(?:${PROSE_WORD}|age)$`);
 const KANJI_DIGITS = '一二三四五六七八九';
+const KATAKANA_POSITION = 'ピッチャー|キャッチャー|ファースト|セカンド|サード|ショート|レフト|センター|ライト';
 
 /** Rewrites that make each token a word of its own. ";" stands for any punctuation that ends a name. */
 const REWRITES: [RegExp, string][] = [
@@ -41,8 +42,8 @@ const REWRITES: [RegExp, string][] = [
     // Japanese has no spaces between a number, a position word and a name.
     [/(^| )(\d+)(?=[\u3040-\u9fff])(?![年塁歳才番月日名人時])/g, '$1$2 '],
     [/([\u3040-\u9fff])(\d+)(?= |$)/g, '$1 $2'],
-    [/(ピッチャー|キャッチャー|ファースト|セカンド|サード|ショート|レフト|センター|ライト)・?(?=[\u3400-\u9fff])/g, '$1 '],
-    [/([\u3400-\u9fff])・?(ピッチャー|キャッチャー|ファースト|セカンド|サード|ショート|レフト|センター|ライト)/g, '$1 $2'],
+    [new RegExp(`(${KATAKANA_POSITION})・?(?=[\\u3400-\\u9fff])`, 'g'), '$1 '],
+    [new RegExp(`([\\u3400-\\u9fff])・?(${KATAKANA_POSITION})`, 'g'), '$1 $2'],
     [/(?:[投捕]|[一二三]塁|遊撃|[左右]翼|中堅|[内外]野)手/g, ' $& '],
 ];
 
@@ -57,6 +58,15 @@ const TOKEN_RULES: [TokenKind, (word: string) => boolean][] = [
     ['other', (word) => STAFF_WORD.test(word) || NOTE_WORD.test(word) || /\d\D*\d|^\d|\d年|@/.test(word)],
     ['word', hasLetter],
 ];
+
+/** Returns the texts of the tokens of `kind`. A number loses its "#" or "番". */
+export function getTexts(tokens: Token[], kind: TokenKind): string[] {
+    return tokens.filter((token) => token.kind === kind).map(({ text }) => text.replace(/^#|番$/, ''));
+}
+
+export function countNumbers(tokens: Token[]): number {
+    return tokens.filter(({ kind }) => kind === 'number' || kind === 'jerseyNumber').length;
+}
 
 export function isCertainPosition({ kind, text }: Token): boolean {
     return kind === 'position' && !AMBIGUOUS_POSITION.test(text);
@@ -79,15 +89,34 @@ function splitWords(text: string): string[] {
     return (joinPositionPhrases(rewrittenText).match(/\t|\S+/g) ?? []).flatMap(splitCompound);
 }
 
-export function tokenizeLine(line: string): TokenizedLine {
-    // NFKC turns ① into a plain digit, which would then read as a jersey number.
-    const markedLine = line
+/** Kana is a reading when it follows a name in brackets, or follows both parts of a name. */
+function isReading(word: string, previousTokens: Token[]): boolean {
+    const previousWords = getTexts(previousTokens, 'word');
+    const isSeparated = previousTokens.at(-1)?.text === ';' || previousTokens.at(-1)?.kind === 'reading';
+    return isKana(word) && previousWords.some(hasKanji) && (isSeparated || previousWords.length >= 2);
+}
+
+function getTokenKind(word: string, previousTokens: Token[], nextWord = ''): TokenKind {
+    const kind = TOKEN_RULES.find(([, matches]) => matches(word))?.[0] ?? 'other';
+    // The comma of "Halloran, Jr." is part of the name.
+    if (kind === 'comma' && previousTokens.at(-1)?.kind === 'word' && isNameSuffix(nextWord)) {
+        return 'word';
+    }
+    return kind === 'word' && isReading(word, previousTokens) ? 'reading' : kind;
+}
+
+/** Rewrites "①", a keycap emoji and "一番" as "1.". NFKC would turn ① into a plain digit, which reads as a jersey number. */
+function normalizeMarker(line: string): string {
+    return line
         .replace(/^\s*([①-⑳]|\d(?=\ufe0f?\u20e3))(?:\ufe0f?\u20e3)?/, '$1.')
         .replace(
             /^\s*([一二三四五六七八九])番(?![ヶケ\u3400-\u9fff])/,
             (_, digit: string) => `${KANJI_DIGITS.indexOf(digit) + 1}.`
         );
-    const text = markedLine
+}
+
+export function tokenizeLine(line: string): TokenizedLine {
+    const text = normalizeMarker(line)
         .split('\t')
         .map(normalizeText)
         .join('\t')
@@ -95,25 +124,8 @@ export function tokenizeLine(line: string): TokenizedLine {
         .replace(CHAT_PREFIX, '')
         .replace(/^"([^"]*)"$/, '$1');
     const markerMatch = LIST_MARKER.exec(text);
-    const tokens = splitWords(text.slice(markerMatch?.[0].length))
-        .filter(Boolean)
-        .map((word): Token => ({ kind: TOKEN_RULES.find(([, matches]) => matches(word))?.[0] ?? 'other', text: word }));
-
-    tokens.forEach((token, index) => {
-        const previous = tokens[index - 1];
-        if (token.kind === 'comma' && previous?.kind === 'word' && isNameSuffix(tokens[index + 1]?.text ?? '')) {
-            token.kind = 'word';
-        } else if (token.kind === 'word' && isKana(token.text) && isReadingToken(tokens, index)) {
-            token.kind = 'reading';
-        }
-    });
+    const words = splitWords(text.slice(markerMatch?.[0].length)).filter(Boolean);
+    const tokens: Token[] = [];
+    words.forEach((word, index) => tokens.push({ kind: getTokenKind(word, tokens, words[index + 1]), text: word }));
     return { text, marker: markerMatch ? (markerMatch[1] ?? '') : null, tokens };
-}
-
-/** Kana is a reading when it follows a name in brackets, or follows both parts of a name. */
-function isReadingToken(tokens: Token[], index: number): boolean {
-    const previousWords = tokens.slice(0, index).filter(({ kind }) => kind === 'word');
-    const isAfterKanjiName = previousWords.some(({ text }) => hasKanji(text));
-    const previous = tokens[index - 1];
-    return isAfterKanjiName && (previous.text === ';' || previous.kind === 'reading' || previousWords.length >= 2);
 }

@@ -1,119 +1,17 @@
 import { matchHeader } from './headers';
-import { isCertainPosition, tokenizeLine, type Token, type TokenizedLine, type TokenKind } from './lineTokens';
+import { getListStyle, LINE_ROLES, readFields, readName } from './lineFields';
+import { countNumbers, getTexts, isCertainPosition, tokenizeLine, type TokenizedLine } from './lineTokens';
 import { isTitle, parseSectionHeading } from './titles';
-import type { ColumnRole, RosterTable } from './types';
-import { hasLetter, isIndexSequence, isJapanese, isJerseyNumber, isMajority, isNameSuffix, joinName } from './values';
-
-const LINE_ROLES: ColumnRole[] = ['jerseyNumber', 'name', 'positions', 'nameReading', 'batsThrows'];
+import type { RosterTable } from './types';
+import { hasLetter, isJapanese, isNameSuffix } from './values';
 
 const TRAILING_NOTE = /(?: - |\().*/;
 const GROUP_LABEL = /^([^:\d]*(?:subs?|bench|reserves?|players|roster|[a-z]ers|控え|補欠|ベンチ|手|メンバー)) ?: ?(.+)$/i;
 /** Two or more players, each name first or each number first, in the classes of `classifyLine`. */
 const FIELD_LINE_SEQUENCE = /^(?:(?:n[#p]+){2,}|(?:#p?np*){2,})$/;
 
-/** Properties of the whole list, which resolve the tokens that are ambiguous in one line. */
-interface ListStyle {
-    /** The markers count 1, 2, 3, so they are not jersey numbers. */
-    hasIndexMarkers: boolean;
-    /** Each line starts with an unmarked row index or batting order, and has its jersey number later. */
-    hasLeadingIndexes: boolean;
-    hasPositions: boolean;
-    /** As on a lineup card, a position number follows the batting order. */
-    hasPositionNumbers: boolean;
-}
-
-function getTexts(tokens: Token[], kind: TokenKind): string[] {
-    return tokens.filter((token) => token.kind === kind).map(({ text }) => text.replace(/^#|番$/, ''));
-}
-
 function hasPlayerDetail({ tokens }: TokenizedLine): boolean {
-    return tokens.some(({ kind }) => kind === 'number' || kind === 'jerseyNumber' || kind === 'position');
-}
-
-function isFirstNumberDigit(tokens: Token[]): boolean {
-    return /^[1-9]$/.test(getTexts(tokens, 'number')[0] ?? '');
-}
-
-function countNumbers(tokens: Token[]): number {
-    return getTexts(tokens, 'number').length + getTexts(tokens, 'jerseyNumber').length;
-}
-
-function getListStyle(lines: TokenizedLine[]): ListStyle {
-    const markedLines = lines.filter(({ marker }) => marker);
-    const markers = markedLines.map(({ marker }) => String(marker));
-    const numberedLines = lines.filter(({ marker, tokens }) => !marker && tokens[0]?.kind === 'number');
-    // A typed list can skip or repeat a number, but jersey numbers seldom increase by one from line to line.
-    const hasIndexMarkers =
-        isIndexSequence(markers) ||
-        isMajority([...markers.keys()].slice(1), (index) => Number(markers[index]) === Number(markers[index - 1]) + 1);
-    const hasLeadingIndexes =
-        numberedLines.length > 1 &&
-        isIndexSequence(numberedLines.map(({ tokens }) => tokens[0].text)) &&
-        isMajority(numberedLines, ({ tokens }) => countNumbers(tokens) > 1);
-    const orderedTokens = [
-        ...(hasIndexMarkers ? markedLines.map(({ tokens }) => tokens) : []),
-        ...(hasLeadingIndexes ? numberedLines.map(({ tokens }) => tokens.slice(1)) : []),
-    ].filter((tokens) => !tokens.some(isCertainPosition));
-    return {
-        hasIndexMarkers,
-        hasLeadingIndexes,
-        hasPositions: lines.some(({ tokens }) => tokens.some(isCertainPosition)),
-        hasPositionNumbers:
-            orderedTokens.length > 2 &&
-            orderedTokens.every(isFirstNumberDigit) &&
-            isMajority(orderedTokens, (tokens) => countNumbers(tokens) > 1 || isJapanese(readName(tokens))),
-    };
-}
-
-/** Turns an ambiguous position into a word where the name needs it. */
-function resolveAmbiguousPositions(tokens: Token[], style: ListStyle): Token[] {
-    const wordCount = getTexts(tokens, 'word').length;
-    const isPositionElsewhere = !style.hasPositions || tokens.some(isCertainPosition);
-    return tokens.map((token, index): Token => {
-        if (token.kind !== 'position' || isCertainPosition(token)) {
-            return token;
-        }
-        const adjacentWordCount = [tokens[index - 1], tokens[index + 1]].filter((other) => other?.kind === 'word').length;
-        const isName = adjacentWordCount === 2 ? wordCount === 2 : isPositionElsewhere && wordCount === adjacentWordCount;
-        return isName ? { ...token, kind: 'word' } : token;
-    });
-}
-
-function readWords(tokens: Token[], startIndex: number): string[] {
-    const endIndex = tokens.findIndex(({ kind }, index) => index >= startIndex && kind !== 'word');
-    return tokens.slice(startIndex, endIndex < 0 ? undefined : endIndex).map(({ text }) => text);
-}
-
-/** The name is the first run of words. Later words are notes or other columns, unless the first run is half a name. */
-function readName(tokens: Token[]): string {
-    const startIndex = tokens.findIndex(({ kind }) => kind === 'word');
-    if (startIndex < 0) {
-        return '';
-    }
-    const words = readWords(tokens, startIndex);
-    const name = words.join(' ').replace(' ,', ',');
-    const nextWords = readWords(tokens, startIndex + words.length + 1).join(' ');
-    const separator = tokens[startIndex + words.length]?.kind;
-    if (separator === 'comma' && /^\p{Lu}/u.test(nextWords) && (words.length === 1 || !nextWords.includes(' '))) {
-        return joinName(nextWords, name);
-    }
-    return separator === 'gap' && words.length === 1 ? `${name} ${nextWords}`.trim() : name;
-}
-
-function readCells(line: TokenizedLine, style: ListStyle): string[] {
-    const hasLeadingIndex = style.hasLeadingIndexes && line.tokens[0]?.kind === 'number';
-    const tokens = resolveAmbiguousPositions(line.tokens.slice(hasLeadingIndex ? 1 : 0), style);
-    const numbers = getTexts(tokens, 'number');
-    const isOrdered = hasLeadingIndex || Boolean(line.marker);
-    const positions = style.hasPositionNumbers && isOrdered && isFirstNumberDigit(tokens) ? numbers.splice(0, 1) : [];
-    const markerNumbers = line.marker && !style.hasIndexMarkers ? [line.marker] : [];
-    return [
-        [...getTexts(tokens, 'jerseyNumber'), ...markerNumbers, ...numbers][0] ?? '',
-        readName(tokens),
-        [...positions, ...getTexts(tokens, 'position')].join('/'),
-        getTexts(tokens, 'reading').join(' '),
-        getTexts(tokens, 'hands').join(''),
-    ];
+    return countNumbers(tokens) > 0 || tokens.some(({ kind }) => kind === 'position');
 }
 
 /** Splits a line that lists several players, such as "Subs: Ana, Ben" or "Ana, Ben, Cy", into one line for each. */
@@ -128,11 +26,10 @@ function splitPlayerList(line: TokenizedLine): TokenizedLine[] {
         .map(tokenizeLine);
     const names = entries.map(({ tokens }) => readName(tokens));
     // Two parts are more often "Ota, Ken", or a player and a note, than two players.
-    const isPair = names.length === 2 && names.every((name) => /^\p{Lu}\S* \p{Lu}/u.test(name) || isJapanese(name));
-    const isList =
-        (label ||
-            ((names.length > 2 || isPair) && entries.every((entry) => hasPlayerDetail(entry) === hasPlayerDetail(entries[0])))) &&
-        names.every((name) => name && !isNameSuffix(name) && !isTitle(name));
+    const isPairOfFullNames = names.length === 2 && names.every((name) => /^\p{Lu}\S* \p{Lu}/u.test(name) || isJapanese(name));
+    const hasUniformEntries = new Set(entries.map(hasPlayerDetail)).size === 1;
+    const hasListForm = label !== undefined || (hasUniformEntries && (names.length > 2 || isPairOfFullNames));
+    const isList = hasListForm && names.every((name) => name && !isNameSuffix(name) && !isTitle(name));
     return isList ? [...(label ? [tokenizeLine(`${label}:`)] : []), ...entries] : [line];
 }
 
@@ -189,13 +86,6 @@ function mergeFieldLines(lines: TokenizedLine[]): TokenizedLine[] {
     return mergedLines;
 }
 
-/** Returns whether the row's first cell holds more than one field, as "1. Ken Ota" and "Ken Ota #7" do. */
-export function startsWithSeveralFields([firstCell, ...otherCells]: string[]): boolean {
-    const { marker, tokens } = tokenizeLine(firstCell);
-    const hasDetail = countNumbers(tokens) > 0 || tokens.some(isCertainPosition);
-    return readName(tokens) !== '' && (marker !== null || (hasDetail && !otherCells.some(isJerseyNumber)));
-}
-
 /** Reads lines that have no column separator: chat messages, lists of names and recognized text. */
 export function readLines(rawLines: string[]): RosterTable {
     // "1st" to "3rd" are bases, unless the list continues with "4th".
@@ -213,7 +103,7 @@ export function readLines(rawLines: string[]): RosterTable {
     let section = '';
     for (const line of lines) {
         if (listLines.has(line)) {
-            table.records.push({ cells: readCells(line, style), section });
+            table.records.push({ cells: readFields(line, style), section });
         } else if (!isHeaderLine(line)) {
             section = parseSectionHeading(line.text);
             table.skippedLines.push(line.text);

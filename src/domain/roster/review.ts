@@ -1,6 +1,5 @@
 import { getNextTagColor, type Player, type Tag } from '../records';
 import { createSearchKey } from '../text';
-import { changeColumnRole } from './columns';
 import { parsePositions } from './positionWords';
 import { findRowErrors, readRows, toRosterPlayer, type RosterPlayer, type RowError } from './rows';
 import type { ColumnRole, RosterRow, RosterTable } from './types';
@@ -33,7 +32,7 @@ export interface Review {
 export type ReviewAction =
     | { type: 'edit'; id: number; edits: Partial<RosterRow> }
     | { type: 'select'; ids: number[]; isSelected: boolean }
-    | { type: 'changeColumn'; columnIndex: number; role: ColumnRole }
+    | { type: 'changeRoles'; roles: ColumnRole[] }
     | { type: 'appendTable'; table: RosterTable }
     | { type: 'appendRow'; skippedLineIndex?: number };
 
@@ -85,8 +84,8 @@ function getReviewChanges({ table, rows, skippedLines }: Review, action: ReviewA
             const ids = new Set(action.ids);
             return { rows: rows.map((row) => (ids.has(row.id) ? { ...row, selectionOverride: action.isSelected } : row)) };
         }
-        case 'changeColumn': {
-            const changedTable = { ...table, roles: changeColumnRole(table.roles, action.columnIndex, action.role) };
+        case 'changeRoles': {
+            const changedTable = { ...table, roles: action.roles };
             const tableRows = readRows(changedTable);
             return {
                 table: changedTable,

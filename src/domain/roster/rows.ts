@@ -3,19 +3,21 @@ import { createSearchKey } from '../text';
 import { parseHandPair, parseHands, type Hands } from './hands';
 import { formatPositionList, parsePositions } from './positionWords';
 import type { ColumnRole, RosterRecord, RosterRow, RosterTable } from './types';
-import { hasLetterOrDigit, joinName, normalizeText, parseJerseyNumber, parseName } from './values';
+import { hasLetterOrDigit, joinName, matchGroups, normalizeText, parseJerseyNumber, parseName } from './values';
 
 export interface RosterPlayer extends Pick<Player, 'name' | 'nameReading' | 'jerseyNumber' | 'positions' | 'bats' | 'throws'> {
     tagNames: string[];
 }
 
-export type RowError = 'nameMissing' | 'nameTooLong' | 'jerseyNumber' | 'readingTooLong' | 'tagTooLong';
+export type RowError = 'nameMissing' | 'nameUndecodable' | 'nameTooLong' | 'jerseyNumber' | 'readingTooLong' | 'tagTooLong';
 
+const REPLACEMENT_CHARACTER = '\ufffd';
 const TAG_SEPARATORS = /[/;,、]/;
-const NAME_WITH_NUMBER = /^#?(\d{1,3})[ .]+(\D+)$|^(\D+?) \(?#?(\d{1,3})\)?$/;
+const NAME_WITH_NUMBER_PATTERNS = [/^#?(?<number>\d{1,3})[ .]+(?<name>\D+)$/, /^(?<name>\D+?) \(?#?(?<number>\d{1,3})\)?$/];
 
 const ROW_RULES: [RowError, (player: RosterPlayer) => boolean][] = [
     ['nameMissing', ({ name }) => name !== ''],
+    ['nameUndecodable', ({ name }) => !name.includes(REPLACEMENT_CHARACTER)],
     ['nameTooLong', ({ name }) => name === '' || playerSchema.shape.name.safeParse(name).success],
     ['jerseyNumber', ({ jerseyNumber }) => playerSchema.shape.jerseyNumber.safeParse(jerseyNumber).success],
     ['readingTooLong', ({ nameReading }) => playerSchema.shape.nameReading.safeParse(nameReading).success],
@@ -40,14 +42,13 @@ function readRow({ cells, section }: RosterRecord, roles: ColumnRole[]): RosterR
     const getText = (role: ColumnRole): string => getValues(role).join(' ');
 
     // League sites put the number in the name's cell.
-    const numberMatch = roles.includes('jerseyNumber') ? null : NAME_WITH_NUMBER.exec(getText('name'));
-    const [, leadingNumber, trailingName, leadingName, trailingNumber] = numberMatch ?? [];
-    const { name, nameReading } = parseName(trailingName ?? leadingName ?? getText('name'));
+    const nameCell = roles.includes('jerseyNumber') ? undefined : matchGroups(getText('name'), NAME_WITH_NUMBER_PATTERNS);
+    const { name, nameReading } = parseName(nameCell?.name ?? getText('name'));
     const positionTexts = getValues('positions').length > 0 ? getValues('positions') : [section];
     return {
         name: name || joinName(getText('firstName'), getText('lastName')),
         nameReading: getText('nameReading') || nameReading,
-        jerseyNumber: leadingNumber ?? trailingNumber ?? parseJerseyNumber(getText('jerseyNumber')),
+        jerseyNumber: nameCell?.number ?? parseJerseyNumber(getText('jerseyNumber')),
         positions: formatPositionList([...new Set(positionTexts.flatMap((text) => parsePositions(text).positions))]),
         tags: parseTags(getValues('tags').join(',')).join(', '),
         ...readHands(getText),

@@ -1,8 +1,10 @@
-import { getRolesFromHeaders, getRolesFromValues } from './columns';
-import { isNameRole, matchHeader, scoreHeader } from './headers';
+import { isNameRole } from './columnRoles';
+import { getRolesFromHeaders } from './headerRoles';
+import { matchHeader, scoreHeader } from './headers';
 import { parsePositions } from './positionWords';
 import { isTitle, parseSectionHeading } from './titles';
 import type { ColumnRole, RosterTable } from './types';
+import { getRolesFromValues } from './valueRoles';
 import { isJerseyNumber } from './values';
 
 /** The header is searched for in this many rows. */

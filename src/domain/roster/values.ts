@@ -49,6 +49,11 @@ export function isNameSuffix(text: string): boolean {
     return NAME_SUFFIX.test(text);
 }
 
+/** Returns the named groups of the first of `patterns` that matches `text`. */
+export function matchGroups(text: string, patterns: RegExp[]): Record<string, string> | undefined {
+    return patterns.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
+}
+
 export function joinName(firstName: string, lastName: string): string {
     return (isJapanese(firstName + lastName) ? `${lastName} ${firstName}` : `${firstName} ${lastName}`).trim();
 }
@@ -56,8 +61,7 @@ export function joinName(firstName: string, lastName: string): string {
 /** Reads "Ota, Ken" as "Ken Ota", and splits the reading from "山田 太郎(やまだ たろう)". A placeholder such as "-" is no name. */
 export function parseName(text: string): { name: string; nameReading: string } {
     const plainText = text.replace(NAME_ANNOTATIONS, '');
-    const match = NAME_WITH_READING_PATTERNS.map((pattern) => pattern.exec(plainText)).find(Boolean);
-    const { name = plainText, nameReading = '' } = match?.groups ?? {};
+    const { name = plainText, nameReading = '' } = matchGroups(plainText, NAME_WITH_READING_PATTERNS) ?? {};
     const parts = name.split(/, ?/);
     if (parts.length === 2 && !isNameSuffix(parts[1])) {
         return { name: joinName(parts[1], parts[0]), nameReading };

@@ -68,6 +68,8 @@ export const rosterImport = {
         invalidCount_other: '{{count}} need a fix',
         duplicateCount_one: '{{count}} duplicate',
         duplicateCount_other: '{{count}} duplicates',
+        nameOrder: 'Is {{firstName}} the first name and {{lastName}} the last? If not, swap them in every row.',
+        swapNames: 'Swap',
         selectAll: 'Select all',
         headers: { jerseyNumber: 'No.', name: 'Name', positions: 'Pos.' },
         selectRow: 'Import row {{row}}',
@@ -85,6 +87,7 @@ export const rosterImport = {
     },
     rowMessages: {
         nameMissing: 'Add a name to import this row',
+        nameUndecodable: 'A letter could not be read. Retype it to import this row',
         nameTooLong: 'Shorten the name to {{maxNameLength}} characters',
         jerseyNumber: 'Use up to 3 digits for the number',
         readingTooLong: 'Shorten the reading to {{maxNameLength}} characters',

@@ -78,6 +78,8 @@ export const rosterImport: typeof english = {
         invalidCount_other: '要修正 {{count}}',
         duplicateCount_one: '重複 {{count}}',
         duplicateCount_other: '重複 {{count}}',
+        nameOrder: '{{firstName}}を名、{{lastName}}を姓として読み取りました。逆の場合は入れ替えてください。',
+        swapNames: '入れ替え',
         selectAll: 'すべて選択',
         headers: { jerseyNumber: '番号', name: '名前', positions: '守備' },
         selectRow: '{{row}}行目を取り込む',
@@ -95,6 +97,7 @@ export const rosterImport: typeof english = {
     },
     rowMessages: {
         nameMissing: '名前を入力すると取り込めます',
+        nameUndecodable: '文字化けしています。入力し直すと取り込めます',
         nameTooLong: '名前は{{maxNameLength}}文字以内にしてください',
         jerseyNumber: '背番号は3桁までの数字にしてください',
         readingTooLong: 'ふりがなは{{maxNameLength}}文字以内にしてください',

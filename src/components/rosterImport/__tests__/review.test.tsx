@@ -137,6 +137,23 @@ describe('the review table', () => {
         expect(screen.getByLabelText('Name, row 1')).toHaveDisplayValue('Kenji Ota');
     });
 
+    it('swaps the first and last names of unlabelled columns', async () => {
+        const app = await reviewText('Ota,Ken,7\nReyes,Ava,15');
+        expect(screen.getByText(/Is Ota the first name and Ken the last/)).toBeOnTheScreen();
+
+        await pressButton('Swap');
+        await pressButton('Import 2 players');
+
+        expect(selectPlayers(app.getState())).toMatchObject([{ name: 'Ken Ota' }, { name: 'Ava Reyes' }]);
+    });
+
+    it.each(['Last,First,No\nOta,Ken,7', '太田,健,7', 'Ken Ota,7'])('does not ask for the name order of %j', async (text) => {
+        await reviewText(text);
+
+        expect(screen.getByLabelText('Number, row 1')).toHaveDisplayValue('7');
+        expect(screen.queryByRole('button', { name: 'Swap' })).not.toBeOnTheScreen();
+    });
+
     it('saves the details of a row', async () => {
         const app = await reviewText('Ken Ota,7,SS');
 

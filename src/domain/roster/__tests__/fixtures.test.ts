@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseRosterFile } from '../parseRoster';
+import { parseRosterFile } from '../parseRosterFile';
 import { findRowErrors, readRows, toRosterPlayer } from '../rows';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../../../test/fixtures/rosters');

@@ -1,7 +1,8 @@
-import { summarizeLines } from '../../../../test/rosterSummary';
+import { summarizeLines, summarizeResult } from '../../../../test/rosterSummary';
 import { splitCells } from '../cells';
-import { changeColumnRole } from '../columns';
-import { parseRosterFile, parseRosterText } from '../parseRoster';
+import { changeColumnRole } from '../columnRoles';
+import { parseRosterText } from '../parseRoster';
+import { parseRosterFile } from '../parseRosterFile';
 import { readRows } from '../rows';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../types';
 
@@ -44,9 +45,20 @@ describe('files of another type', () => {
         ['document', '{\\rtf1\\ansi Ken Ota}'],
         ['document', '<!DOCTYPE html><table><tr><td>Ken Ota</td></tr></table>'],
         ['document', '{"players": []}'],
+        ['binary', 'OTTO\x00\x0b\x00\x80\x00\x03\x000CFF '],
         ['binary', '\x1f\x8b\x08\x00\x00\x00\x00\x00\x00\x03\xed\xbd\x07'],
     ])('returns the error %s for %j', (error, content) => {
         expect(parseRosterFile(Buffer.from(content, 'latin1'))).toEqual({ error });
+    });
+});
+
+describe('text files', () => {
+    it.each(['OTTO Lind', 'BM Singh', 'MZ Peña'])('reads a file that starts with the binary signature in "%s"', (name) => {
+        expect(summarizeResult(parseRosterFile(Buffer.from(`${name},7,SS`)))).toEqual([`${name}|7|SS`]);
+    });
+
+    it('reads a file that is padded with NUL bytes', () => {
+        expect(summarizeResult(parseRosterFile(Buffer.from('Ken Ota,7,SS\n\0\0')))).toEqual(['Ken Ota|7|SS']);
     });
 });
 

@@ -4,7 +4,8 @@ import Papa from 'papaparse';
 
 import { summarizeResult } from '../../../../test/rosterSummary';
 import { ROSTER_POSITIONS } from '../../positions';
-import { parseRosterFile, parseRosterText } from '../parseRoster';
+import { parseRosterText } from '../parseRoster';
+import { parseRosterFile } from '../parseRosterFile';
 import { formatPositionList, parsePositions } from '../positionWords';
 import { readRows, toRosterPlayer } from '../rows';
 

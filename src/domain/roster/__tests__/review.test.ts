@@ -12,6 +12,7 @@ function reviewText(text: string) {
 describe('review rows', () => {
     it.each([
         ['nameMissing', { name: '  ' }],
+        ['nameUndecodable', { name: 'Pe\ufffda' }],
         ['nameTooLong', { name: 'a'.repeat(41) }],
         ['jerseyNumber', { jerseyNumber: '1234' }],
         ['readingTooLong', { nameReading: 'あ'.repeat(41) }],

@@ -1,22 +1,10 @@
 import { isHandPair } from './hands';
-import { HEADER_RANKS, isNameRole, matchHeader } from './headers';
 import { isPositionText, parsePositions } from './positionWords';
 import type { ColumnRole } from './types';
-import { hasKanji, hasLetter, isIndexSequence, isJapanese, isJerseyNumber, isKana, isMajority } from './values';
+import { hasLetter, isIndexSequence, isJapanese, isJerseyNumber, isKana, isMajority } from './values';
 
 /** The columns of a roster with no header row. */
 const DEFAULT_ROLES: ColumnRole[] = ['name', 'jerseyNumber', 'positions', 'tags'];
-const REPEATABLE_ROLES: ColumnRole[] = ['positions', 'tags', 'nameReading'];
-/** Pairs of roles that fill the same field. */
-const EXCLUSIVE_ROLES: ColumnRole[][] = [
-    ['name', 'firstName'],
-    ['name', 'lastName'],
-    ['batsThrows', 'throwsBats'],
-    ...(['bats', 'throws'] as const).flatMap((hand): ColumnRole[][] => [
-        [hand, 'batsThrows'],
-        [hand, 'throwsBats'],
-    ]),
-];
 /** Text with digits is a name only if a word comes first: "Ken Ota 2", but not "U12" or "6年". */
 const NAME = /^(?:\D+$|\p{L}{2})/u;
 const NOT_A_NAME = /[@#]|^(?:tb[ad]|n\/a|no\.? ?\d+|未定|なし)$/i;
@@ -26,9 +14,9 @@ const JAPANESE_HANDS = /^[右左両](?:[/・][右左両])?$/;
 const CONTACT_DETAIL = /@|\d{3}\D?\d{3}|\d+[/.-]\d+[/.-]\d/;
 
 /** The non-empty values of a column. */
-type Column = string[];
+export type Column = string[];
 
-function getColumns(rows: string[][]): Column[] {
+export function getColumns(rows: string[][]): Column[] {
     const columnCount = Math.max(0, ...rows.map((cells) => cells.length));
     return Array.from({ length: columnCount }, (_, index) => rows.map((cells) => cells[index]).filter(Boolean));
 }
@@ -37,11 +25,11 @@ export function isName(value: string): boolean {
     return NAME.test(value) && hasLetter(value) && !NOT_A_NAME.test(value) && !isPositionText(value) && !isHandPair(value);
 }
 
-function isNameColumn(column: Column = []): boolean {
+export function isNameColumn(column: Column = []): boolean {
     return isMajority(column, isName);
 }
 
-function isPositionColumn(column: Column = []): boolean {
+export function isPositionColumn(column: Column = []): boolean {
     // A column of single letters can be a division or an initial.
     return isMajority(column, isPositionText) && column.some((value) => !/^[a-z右左]$/i.test(value));
 }
@@ -51,7 +39,7 @@ function isHandColumn(column: Column): boolean {
 }
 
 /** Assigns `role` to the first unassigned column that satisfies `predicate`, unless a column has that role. */
-function assignRole(roles: ColumnRole[], columns: Column[], role: ColumnRole, predicate: (column: Column) => boolean): void {
+export function assignRole(roles: ColumnRole[], columns: Column[], role: ColumnRole, predicate: (column: Column) => boolean): void {
     const index = columns.findIndex((column, columnIndex) => roles[columnIndex] === 'ignored' && predicate(column));
     if (index >= 0 && !roles.includes(role)) {
         roles[index] = role;
@@ -59,7 +47,7 @@ function assignRole(roles: ColumnRole[], columns: Column[], role: ColumnRole, pr
 }
 
 /** Reads the unlabelled column after the name as the reading or as the second half of the name. */
-function extendName(roles: ColumnRole[], columns: Column[]): void {
+export function extendName(roles: ColumnRole[], columns: Column[]): void {
     const index = roles.indexOf('name');
     if (index < 0 || roles[index + 1] !== 'ignored' || !isNameColumn(columns[index + 1])) {
         return;
@@ -73,61 +61,6 @@ function extendName(roles: ColumnRole[], columns: Column[]): void {
     }
 }
 
-function rankHeaders(headers: string[], columns: Column[]): { role: ColumnRole; rank: number }[] {
-    const isJapaneseForm = headers.some(isJapanese);
-    return columns.map((column, index) => {
-        const match = matchHeader(headers[index] ?? '') ?? { role: 'ignored', rank: 0 };
-        if (match.rank === HEADER_RANKS.generic && column.length > 2 && isIndexSequence(column)) {
-            // Japanese forms number their rows under "No."; elsewhere 1, 2, 3 can be jersey numbers.
-            return { role: isJapaneseForm && !isJapanese(headers[index]) ? 'ignored' : match.role, rank: 0 };
-        }
-        if (match.role === 'nameReading' && isMajority(column, hasKanji)) {
-            // "氏名(ふりがな)" heads either the readings, or names together with their readings.
-            return { role: 'name', rank: 0 };
-        }
-        // "Jersey" can head sizes, and an empty column must not displace a filled one.
-        const isUnusable = column.length === 0 || (match.role === 'jerseyNumber' && !column.some(isJerseyNumber));
-        return isUnusable ? { ...match, rank: -1 } : match;
-    });
-}
-
-/** Keeps either the full name column or the first and last name columns. */
-function resolveNameRoles(roles: ColumnRole[], ranks: number[]): ColumnRole[] {
-    const [nameRank, firstNameRank, lastNameRank] = (['name', 'firstName', 'lastName'] as const).map(
-        (role) => ranks[roles.indexOf(role)] ?? -Infinity
-    );
-    if (lastNameRank >= nameRank) {
-        // Beside "Surname" alone, "Name" is the first name.
-        const replacement = roles.includes('firstName') ? 'ignored' : 'firstName';
-        return roles.map((role) => (role === 'name' ? replacement : role));
-    }
-    return nameRank >= firstNameRank ? roles.map((role) => (isNameRole(role) && role !== 'name' ? 'ignored' : role)) : roles;
-}
-
-export function getRolesFromHeaders(headers: string[], rows: string[][]): ColumnRole[] {
-    const columns = getColumns(rows);
-    const matches = rankHeaders(headers, columns);
-    const bestRoles = matches.map(({ role, rank }, index): ColumnRole => {
-        const hasBetterColumn = matches.some(
-            (other, otherIndex) => other.role === role && (other.rank > rank || (other.rank === rank && otherIndex < index))
-        );
-        return hasBetterColumn && !REPEATABLE_ROLES.includes(role) ? 'ignored' : role;
-    });
-    const roles = resolveNameRoles(
-        bestRoles,
-        matches.map(({ rank }) => rank)
-    );
-    if (!roles.some(isNameRole)) {
-        assignRole(roles, columns, 'name', isNameColumn);
-    }
-    // A header that spanned two merged cells leaves the second one empty.
-    if (!headers[roles.indexOf('name') + 1]) {
-        extendName(roles, columns);
-    }
-    assignRole(roles, columns, 'positions', isPositionColumn);
-    return roles;
-}
-
 function getDefaultRoles(columns: Column[]): ColumnRole[] | null {
     const offset = columns.findIndex((column) => column.length > 0);
     const [names, numbers = [], positions = [], tags = []] = columns.slice(offset);
@@ -138,15 +71,6 @@ function getDefaultRoles(columns: Column[]): ColumnRole[] | null {
         !isHandColumn(tags) &&
         (!isPositionColumn(tags) || positions.some((value) => isPositionText(value)));
     return isDefaultOrder ? columns.map((_, index) => DEFAULT_ROLES[index - offset] ?? 'ignored') : null;
-}
-
-/** Assigns `role` to the column at `columnIndex`, and ignores the columns that it replaces. */
-export function changeColumnRole(roles: ColumnRole[], columnIndex: number, role: ColumnRole): ColumnRole[] {
-    const isReplaced = (other: ColumnRole): boolean =>
-        other === role
-            ? !REPEATABLE_ROLES.includes(role)
-            : EXCLUSIVE_ROLES.some((pair) => pair.includes(role) && pair.includes(other));
-    return roles.map((other, index) => (index === columnIndex ? role : isReplaced(other) ? 'ignored' : other));
 }
 
 /** Returns the default columns if the values fit them, and otherwise the role that each column's values suggest. */
