@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReviewAction, RowStatus } from '../../domain/roster/review';
 import { MAX_ROW_COUNT } from '../../domain/roster/types';
@@ -74,6 +75,7 @@ export function ReviewTable({
     onOpenDetails,
     children,
 }: ReviewTableProps): ReactElement {
+    const isMotionReduced = useReducedMotion();
     const listRef = useRef<FlashListRef<RowStatus>>(null);
     return (
         <FlashList
@@ -94,7 +96,7 @@ export function ReviewTable({
                     {children}
                     <RowCounts
                         statuses={statuses}
-                        onShowRow={(index) => listRef.current?.scrollToIndex({ index, animated: true })}
+                        onShowRow={(index) => listRef.current?.scrollToIndex({ index, animated: !isMotionReduced })}
                     />
                     <ColumnHeaders statuses={statuses} dispatch={dispatch} />
                 </>

@@ -15,8 +15,9 @@ const DELIMITER_SAMPLE_LENGTH = 16_384;
 /** Returns whether the row's first cell holds more than one field, as "1. Ken Ota" and "Ken Ota #7" do. */
 function startsWithSeveralFields([firstCell, ...otherCells]: string[]): boolean {
     const { marker, tokens } = tokenizeLine(firstCell);
-    const hasDetail = countNumbers(tokens) > 0 || tokens.some(isCertainPosition);
-    return readName(tokens) !== '' && (marker !== null || (hasDetail && !otherCells.some(isJerseyNumber)));
+    // With a number in another cell, the digits of "Player 1" are part of the name.
+    const hasJerseyNumber = countNumbers(tokens) > 0 && !otherCells.some(isJerseyNumber);
+    return readName(tokens) !== '' && (marker !== null || hasJerseyNumber || tokens.some(isCertainPosition));
 }
 
 /** Returns whether `delimiter` separates columns, rather than punctuating "Ota, Ken" or "#7 Ken Ota, SS". */

@@ -1,12 +1,16 @@
 import { isNameRole, isRepeatableRole } from './columnRoles';
 import { HEADER_RANKS, matchHeader, type HeaderMatch } from './headers';
+import { isPositionText } from './positionWords';
 import type { ColumnRole } from './types';
 import { assignRole, extendName, getColumns, isNameColumn, isPositionColumn, type Column } from './valueRoles';
-import { hasKanji, isIndexSequence, isJapanese, isJerseyNumber, isMajority } from './values';
+import { hasKanji, isCheckMark, isIndexSequence, isJapanese, isJerseyNumber, isMajority } from './values';
 
 function rankHeaders(headers: string[], columns: Column[]): HeaderMatch[] {
     const isJapaneseForm = headers.some(isJapanese);
     return columns.map((column, index) => {
+        if (column.some(isCheckMark) && isPositionText(headers[index] ?? '')) {
+            return { role: 'positions', rank: HEADER_RANKS.specific };
+        }
         const match = matchHeader(headers[index] ?? '') ?? { role: 'ignored', rank: 0 };
         if (match.rank === HEADER_RANKS.generic && column.length > 2 && isIndexSequence(column)) {
             // Japanese forms number their rows under "No."; elsewhere 1, 2, 3 can be jersey numbers.

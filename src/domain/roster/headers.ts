@@ -26,7 +26,7 @@ const SYNONYMS: [ColumnRole, string, number?][] = [
     ['name', `(?:full|display|roster)?names?|lastfirst|firstlast|firstandlastname|${PLAYER}|氏名|お?名前|なまえ|姓名|登録名`],
     [
         'name',
-        '(?:選手|部員|めんばー)名|nameof(?:player|child|athlete)|namelastfirst|lastnamefirstname|nombre|jugador|batter|who|打者',
+        '(?:選手|部員|めんばー)名|nameof(?:player|child|athlete)|namelastfirst|lastnamefirstname|nombre|jugador|batters?|hitters?|who|打者',
     ],
     ['name', 'pitchers|catchers|infielders|outfielders'],
     ['firstName', '(?:legal)?(?:first|given|f)(?:name)?|forename|vorname|prenom|名|下の名前'],

@@ -3,7 +3,7 @@ import { isPositionText, joinPositionPhrases } from './positionWords';
 import { PROSE_WORD } from './titles';
 import { hasKanji, hasLetter, isKana, isNameSuffix, normalizeText } from './values';
 
-type TokenKind = 'word' | 'number' | 'jerseyNumber' | 'position' | 'hands' | 'reading' | 'gap' | 'comma' | 'other';
+type TokenKind = 'word' | 'number' | 'jerseyNumber' | 'position' | 'hands' | 'reading' | 'role' | 'gap' | 'comma' | 'other';
 
 export interface Token {
     kind: TokenKind;
@@ -21,8 +21,8 @@ const CHAT_PREFIX = /^(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+,? \d\d?:\d\d(?: ?[ap]m)
 const LIST_MARKER = /^(?:\(?(\d{1,3})(?:\.(?!\d)|\)|番|(?= ?\(\D+\)))|(?:[-*] )?\[[ xX]\]|[-•・●○◯◦▪>*](?!\S*\*))/;
 /** Position words that are also initials or names: Mike C, 田中 一, ライト. */
 const AMBIGUOUS_POSITION = /^(?:[pc一二三左中右内外]|ライト)$/i;
-const STAFF_WORD =
-    /^(?:head|asst\.?|assistant|coach|manager|captain|capt\.?|sub|監督|コーチ|主将|副主将|キャプテン|マネージャー|先発|控え|補欠|ベンチ|助っ人)$/i;
+const ROLE_WORD =
+    /^(?:head|asst\.?|assistant|coach|manager|captain|capt\.?|sub|選手|監督|コーチ|主将|副主将|キャプテン|マネージャー|先発|控え|補欠|ベンチ|助っ人)$/i;
 const NOTE_WORD = new RegExp(`^(?:${PROSE_WORD}|age)$`);
 const KANJI_DIGITS = '一二三四五六七八九';
 const KATAKANA_POSITION = 'ピッチャー|キャッチャー|ファースト|セカンド|サード|ショート|レフト|センター|ライト';
@@ -38,9 +38,10 @@ const REWRITES: [RegExp, string][] = [
     [/\(([\u3040-\u30ff ]+)\)/g, ' ; $1 ; '],
     [/ [-/]+ |[–—―:|()[\]【】「」<>→…=]|\.{2,}/g, ' ; '],
     [/[,、]/g, ' , '],
-    [/[*_~\p{Extended_Pictographic}\ufe0f\u200d\u{1f3fb}-\u{1f3ff}]/gu, ' '],
+    [/(?<!\S)@(?=\p{L})|[*_~\p{Extended_Pictographic}\ufe0f\u200d\u{1f3fb}-\u{1f3ff}]/gu, ' '],
     // Japanese has no spaces between a number, a position word and a name.
     [/(^| )(\d+)(?=[\u3040-\u9fff])(?![年塁歳才番月日名人時])/g, '$1$2 '],
+    [/^([A-Z])\.(?=[\u3040-\u9fff])/, '$1 ; '],
     [/([\u3040-\u9fff])(\d+)(?= |$)/g, '$1 $2'],
     [new RegExp(`(${KATAKANA_POSITION})・?(?=[\\u3400-\\u9fff])`, 'g'), '$1 '],
     [new RegExp(`([\\u3400-\\u9fff])・?(${KATAKANA_POSITION})`, 'g'), '$1 $2'],
@@ -55,7 +56,8 @@ const TOKEN_RULES: [TokenKind, (word: string) => boolean][] = [
     ['number', (word) => /^\d{1,3}番?$/.test(word)],
     ['hands', isHandPair],
     ['position', (word) => isPositionText(word) || /^[1-9](?:\/[1-9]){2,}$/.test(word)],
-    ['other', (word) => STAFF_WORD.test(word) || NOTE_WORD.test(word) || /\d\D*\d|^\d|\d年|@/.test(word)],
+    ['role', (word) => ROLE_WORD.test(word)],
+    ['other', (word) => NOTE_WORD.test(word) || /\d\D*\d|^\d|\d年|@/.test(word)],
     ['word', hasLetter],
 ];
 
@@ -66,6 +68,10 @@ export function getTexts(tokens: Token[], kind: TokenKind): string[] {
 
 export function countNumbers(tokens: Token[]): number {
     return tokens.filter(({ kind }) => kind === 'number' || kind === 'jerseyNumber').length;
+}
+
+export function hasPlayerDetail({ tokens }: TokenizedLine): boolean {
+    return countNumbers(tokens) > 0 || tokens.some(({ kind }) => kind === 'position');
 }
 
 export function isCertainPosition({ kind, text }: Token): boolean {
@@ -122,7 +128,7 @@ export function tokenizeLine(line: string): TokenizedLine {
         .join('\t')
         .trim()
         .replace(CHAT_PREFIX, '')
-        .replace(/^"([^"]*)"$/, '$1');
+        .replace(/^"?([^"]*)"?$/, '$1');
     const markerMatch = LIST_MARKER.exec(text);
     const words = splitWords(text.slice(markerMatch?.[0].length)).filter(Boolean);
     const tokens: Token[] = [];

@@ -1,37 +1,13 @@
 import { matchHeader } from './headers';
 import { getListStyle, LINE_ROLES, readFields, readName } from './lineFields';
-import { countNumbers, getTexts, isCertainPosition, tokenizeLine, type TokenizedLine } from './lineTokens';
+import { splitPlayers } from './lineSplitting';
+import { countNumbers, getTexts, hasPlayerDetail, isCertainPosition, tokenizeLine, type TokenizedLine } from './lineTokens';
 import { isTitle, parseSectionHeading } from './titles';
 import type { RosterTable } from './types';
-import { hasLetter, isJapanese, isNameSuffix } from './values';
 
 const TRAILING_NOTE = /(?: - |\().*/;
-const GROUP_LABEL = /^([^:\d]*(?:subs?|bench|reserves?|players|roster|[a-z]ers|控え|補欠|ベンチ|手|メンバー)) ?: ?(.+)$/i;
 /** Two or more players, each name first or each number first, in the classes of `classifyLine`. */
 const FIELD_LINE_SEQUENCE = /^(?:(?:n[#p]+){2,}|(?:#p?np*){2,})$/;
-
-function hasPlayerDetail({ tokens }: TokenizedLine): boolean {
-    return countNumbers(tokens) > 0 || tokens.some(({ kind }) => kind === 'position');
-}
-
-/** Splits a line that lists several players, such as "Subs: Ana, Ben" or "Ana, Ben, Cy", into one line for each. */
-function splitPlayerList(line: TokenizedLine): TokenizedLine[] {
-    const [, label, list = line.text] = GROUP_LABEL.exec(line.text) ?? [];
-    if (line.marker || !(label || /[,;、]/.test(list))) {
-        return [line];
-    }
-    const entries = list
-        .split(/[,;、]| and | & /)
-        .filter(hasLetter)
-        .map(tokenizeLine);
-    const names = entries.map(({ tokens }) => readName(tokens));
-    // Two parts are more often "Ota, Ken", or a player and a note, than two players.
-    const isPairOfFullNames = names.length === 2 && names.every((name) => /^\p{Lu}\S* \p{Lu}/u.test(name) || isJapanese(name));
-    const hasUniformEntries = new Set(entries.map(hasPlayerDetail)).size === 1;
-    const hasListForm = label !== undefined || (hasUniformEntries && (names.length > 2 || isPairOfFullNames));
-    const isList = hasListForm && names.every((name) => name && !isNameSuffix(name) && !isTitle(name));
-    return isList ? [...(label ? [tokenizeLine(`${label}:`)] : []), ...entries] : [line];
-}
 
 function isHeaderLine({ text }: TokenizedLine): boolean {
     const words = text.split(/\s+/);
@@ -50,8 +26,9 @@ function isPlayerLine(line: TokenizedLine): boolean {
         return !isTitle(name);
     }
     // After a number and a full name, a year, an age group or a long hometown is another column.
-    if (line.tokens[0]?.kind === 'number' && line.tokens[1]?.kind === 'word' && name.includes(' ')) {
-        return !isTitle(`${line.tokens[0].text} ${name}`);
+    const [firstToken, secondToken] = line.tokens.filter(({ kind }) => kind !== 'role');
+    if (firstToken?.kind === 'number' && secondToken?.kind === 'word' && name.includes(' ')) {
+        return !isTitle(`${firstToken.text} ${name}`);
     }
     return (name !== '' || hasPlayerDetail(line)) && !isTitle(line.text.replace(TRAILING_NOTE, ''));
 }
@@ -91,7 +68,7 @@ export function readLines(rawLines: string[]): RosterTable {
     // "1st" to "3rd" are bases, unless the list continues with "4th".
     const hasOrdinals = rawLines.some((line) => /^\s*4th\b/i.test(line));
     const markedLines = hasOrdinals ? rawLines.map((line) => line.replace(/^\s*(\d+)(?:st|nd|rd|th)\b/i, '$1.')) : rawLines;
-    const lines = mergeFieldLines(markedLines.map(tokenizeLine).flatMap(splitPlayerList));
+    const lines = mergeFieldLines(markedLines.map(tokenizeLine).flatMap(splitPlayers));
     const playerLines = lines.filter(isPlayerLine);
     // Plain text above a longer marked list is a title, even if it matches no title pattern.
     const startIndex = playerLines.findIndex((line) => line.marker !== null || hasPlayerDetail(line));

@@ -1,15 +1,15 @@
 import { isNameRole } from './columnRoles';
 import { getRolesFromHeaders } from './headerRoles';
 import { matchHeader, scoreHeader } from './headers';
-import { parsePositions } from './positionWords';
+import { isPositionText, parsePositions } from './positionWords';
 import { isTitle, parseSectionHeading } from './titles';
 import type { ColumnRole, RosterTable } from './types';
 import { getRolesFromValues } from './valueRoles';
-import { isJerseyNumber } from './values';
+import { isCheckMark, isJerseyNumber } from './values';
 
 /** The header is searched for in this many rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
-const TOTAL_LABEL = /^(?:(?:team |grand )?totals?|合計|計):?$/i;
+const TOTAL_LABEL = /^(?:(?:team |grand )?totals?|team|合計|計):?$/i;
 const DITTO_MARK = /^(?:〃|同上)$/;
 
 function joinCells(cells: string[]): string {
@@ -68,15 +68,16 @@ function isPlayerValue(text: string, role: ColumnRole | undefined): boolean {
     return role === 'jerseyNumber' ? isJerseyNumber(text) : role === 'positions' && parsePositions(text).positions.length > 0;
 }
 
-/** Replaces ditto marks with the previous record's values, and removes the label that web tables repeat in a cell, as in "Pos.: SS". */
-function resolveCells(cells: string[], headers: string[], previousCells: string[] = []): string[] {
-    return cells.map((cell, index) => {
-        if (DITTO_MARK.test(cell)) {
-            return previousCells[index] ?? '';
-        }
-        const label = `${headers[index] ?? ''}: `;
-        return cell.startsWith(label) ? cell.slice(label.length) : cell;
-    });
+/** Returns the value that a ditto mark, a check mark under a position, or a web table's "Pos.: SS" stands for. */
+function resolveCell(cell: string, header = '', cellAbove = ''): string {
+    if (DITTO_MARK.test(cell)) {
+        return cellAbove;
+    }
+    if (isCheckMark(cell) && isPositionText(header)) {
+        return header;
+    }
+    const label = `${header}: `;
+    return cell.startsWith(label) ? cell.slice(label.length) : cell;
 }
 
 function readRecords(rows: string[][], headers: string[], roles: ColumnRole[]): RosterTable {
@@ -90,7 +91,11 @@ function readRecords(rows: string[][], headers: string[], roles: ColumnRole[]): 
             // League sites head the name column with the position of each section.
             section = parseSectionHeading(cells[nameIndex] ?? '') || (matchHeader(cells[nameIndex] ?? '') ? section : '');
         } else if (soleIndex < 0 ? !TOTAL_LABEL.test(cells[nameIndex] ?? '') : isPlayerValue(text, roles[soleIndex])) {
-            table.records.push({ cells: resolveCells(cells, headers, table.records.at(-1)?.cells), section });
+            const cellsAbove = table.records.at(-1)?.cells;
+            table.records.push({
+                cells: cells.map((cell, index) => resolveCell(cell, headers[index], cellsAbove?.[index])),
+                section,
+            });
         } else if (!isJerseyNumber(text)) {
             section = parseSectionHeading(text);
             table.skippedLines.push(text);

@@ -4,10 +4,11 @@ const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e
 const JAPANESE_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff]/;
 const KANA_TEXT = /^[\u3040-\u30ff ]+$/;
 const NAME_SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
+const CHECK_MARK = /^(?:x|y|yes|true|[✓✔✅☑○◯〇◎●]\ufe0f?)$/i;
 const KANJI = /[\u3400-\u9fff\uf900-\ufaff]/;
 /** Captain marks, school grades and honorifics. An honorific needs a kanji before it, because まーくん is a nickname. */
 const NAME_ANNOTATIONS =
-    /^[◎○◯★☆*] ?| ?[◎○◯★☆*]+$| ?\((?:c|capt\.?|captain|副?主将|キャプテン|\d年生?)\)$|(?<=[\u3400-\u9fff]) ?(?:くん|さん|ちゃん)$/gi;
+    /^[◎○◯★☆*]+ ?| ?[◎○◯★☆*]+$| ?\((?:c|capt\.?|captain|副?主将|キャプテン|\d年生?)\)$|(?<=[\u3400-\u9fff]) ?(?:くん|さん|ちゃん)$/gi;
 /** A form's cell can hold the reading in brackets, or on its own line above or below the name. */
 const NAME_WITH_READING_PATTERNS = [
     /^(?<name>[^(]+?) ?\((?<nameReading>[\u3040-\u30ff ]+)\)$/,
@@ -43,6 +44,10 @@ export function hasKanji(text: string): boolean {
 
 export function isKana(text: string): boolean {
     return KANA_TEXT.test(text);
+}
+
+export function isCheckMark(text: string): boolean {
+    return CHECK_MARK.test(text);
 }
 
 export function isNameSuffix(text: string): boolean {

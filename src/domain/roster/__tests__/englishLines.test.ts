@@ -223,6 +223,31 @@ const CASES = [
         lines: ['Starting pitcher: Ana Diaz', 'Bo Lund C'],
         expected: ['Ana Diaz||P', 'Bo Lund||C'],
     },
+    {
+        kind: 'several players after a position or a group label',
+        lines: ['OF: Ana Diaz, Bo Lund', 'Cy Pratt', 'Bench - Di Voss, Ed Ames'],
+        expected: ['Ana Diaz||OF', 'Bo Lund||OF', 'Cy Pratt', 'Di Voss', 'Ed Ames'],
+    },
+    {
+        kind: 'two lists side by side',
+        lines: ['3 Ana Diaz 15 Bo Lund', '7 Cy Pratt SS\t21 Di Voss CF'],
+        expected: ['Ana Diaz|3', 'Bo Lund|15', 'Cy Pratt|7|SS', 'Di Voss|21|CF'],
+    },
+    {
+        kind: 'last names first after a position',
+        lines: ['SS: Diaz, Ana', '2B: Lund, Bo'],
+        expected: ['Ana Diaz||SS', 'Bo Lund||2B'],
+    },
+    {
+        kind: 'a position before the name and a comma before the number',
+        lines: ['SS: Ana Diaz, #21', '2B: Bo Lund, #8'],
+        expected: ['Ana Diaz|21|SS', 'Bo Lund|8|2B'],
+    },
+    {
+        kind: 'a note after a name that ends like a group label',
+        lines: ['Ana Diaz', 'Bo Peters: late'],
+        expected: ['Ana Diaz', 'Bo Peters'],
+    },
 ];
 
 describe('English lists with no columns', () => {

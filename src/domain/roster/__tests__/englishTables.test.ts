@@ -228,6 +228,11 @@ const CASES = [
         expected: ['Ana Diaz'],
     },
     {
+        kind: 'a name in Markdown bold',
+        lines: ['| # | Player |', '| 21 | **Ana Diaz** |'],
+        expected: ['Ana Diaz|21'],
+    },
+    {
         kind: 'a code fence around the rows',
         lines: ['```csv', 'Ana Diaz,21,C', 'Bo Lund,8,P', '```'],
         expected: ['Ana Diaz|21|C', 'Bo Lund|8|P'],
@@ -276,6 +281,16 @@ const CASES = [
         kind: 'cells that repeat their header',
         lines: ['No.\tName\tPos.\tB/T', 'No.: 21\tAna Diaz\tPos.: SS\tB/T: L/R'],
         expected: ['Ana Diaz|21|SS||LR'],
+    },
+    {
+        kind: 'a box score',
+        lines: ['Hitters\tAB\tR', 'Ana Diaz\t4\t1', 'TEAM\t4\t1'],
+        expected: ['Ana Diaz'],
+    },
+    {
+        kind: 'check marks under positions',
+        lines: ['Player,#,P,C,SS', 'Ana Diaz,21,x,,x', 'Bo Lund,8,,✓,'],
+        expected: ['Ana Diaz|21|P/SS', 'Bo Lund|8|C'],
     },
 ];
 

@@ -111,6 +111,41 @@ const CASES = [
         lines: ['一番ヶ瀬 翼', '鈴木 蓮'],
         expected: ['一番ヶ瀬 翼', '鈴木 蓮'],
     },
+    {
+        kind: 'several players after each position',
+        lines: ['投：金子、藤井', '外：小野、田村'],
+        expected: ['金子||P', '藤井||P', '小野||OF', '田村||OF'],
+    },
+    {
+        kind: 'a position letter as the list marker',
+        lines: ['1.森(遊)', 'P.小川'],
+        expected: ['森||SS', '小川||P'],
+    },
+    {
+        kind: 'the closing quote of an exported message',
+        lines: ['松本 4', '木村 8"'],
+        expected: ['松本|4', '木村|8'],
+    },
+    {
+        kind: 'names that only honorifics separate',
+        lines: ['小島さん\u3000平野さん\u3000久保くん'],
+        expected: ['小島', '平野', '久保'],
+    },
+    {
+        kind: 'a role before the number',
+        lines: ['主将 10 佐藤 翼', '選手 1 鈴木 蓮'],
+        expected: ['佐藤 翼|10', '鈴木 蓮|1'],
+    },
+    {
+        kind: 'mentions',
+        lines: ['@佐藤 @鈴木'],
+        expected: ['佐藤', '鈴木'],
+    },
+    {
+        kind: 'middle dots between names',
+        lines: ['参加：佐藤・鈴木・高橋'],
+        expected: ['佐藤', '鈴木', '高橋'],
+    },
 ];
 
 describe('Japanese lists with no columns', () => {

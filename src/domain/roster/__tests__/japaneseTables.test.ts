@@ -151,6 +151,11 @@ const CASES = [
         lines: ['守備位置,選手名', '8,佐藤 翼', 'D,鈴木 蓮'],
         expected: ['佐藤 翼||CF', '鈴木 蓮||DH'],
     },
+    {
+        kind: 'circles under positions',
+        lines: ['名前,投,捕,外', '佐藤 翼,◎,,○', '鈴木 蓮,×,○,'],
+        expected: ['佐藤 翼||P/OF', '鈴木 蓮||C'],
+    },
 ];
 
 describe('Japanese tables', () => {
