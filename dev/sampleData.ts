@@ -1,5 +1,6 @@
 import { STANDARD_POSITIONS, type Position } from '../src/domain/positions';
 import {
+    LINEUP_DEFAULTS,
     PLAYER_DEFAULTS,
     TEAM_DEFAULTS,
     type Language,
@@ -112,28 +113,17 @@ export function createSampleRecords(language: Language): SampleRecords {
         { id: 'empty', slots: createSlots(hawks, 9, STANDARD_POSITIONS) },
     ];
     const lineups = variants.map((variant, index): Lineup => ({
+        ...LINEUP_DEFAULTS,
         teamId: 'hawks',
         title: texts.titles[index],
         gameDate: `2027-04-${String(10 - 2 * index).padStart(2, '0')}`,
         opponent: texts.opponents[index],
-        competition: null,
-        venue: null,
-        dhMode: false,
-        pitcherPlayerId: null,
-        battingFormat: 'standard',
-        outfielderCount: 3,
-        vacantPositions: [],
-        absentPlayerIds: [],
-        guestPlayerIds: [],
-        substitutions: [],
         playerSnapshots: Object.fromEntries(
             (variant.teamId ? dockers : hawks).map(({ id, name, nameReading, jerseyNumber }) => [
                 id,
                 { name, nameReading, jerseyNumber },
             ])
         ),
-        game: null,
-        inningPlan: null,
         createdAt,
         updatedAt: new Date(Date.now() - (0.04 + 26 * index * index) * HOUR_MS).toISOString(),
         ...variant,

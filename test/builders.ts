@@ -1,5 +1,13 @@
 import { STANDARD_POSITIONS } from '../src/domain/positions';
-import { PLAYER_DEFAULTS, TEAM_DEFAULTS, type Lineup, type Player, type Tag, type Team } from '../src/domain/records';
+import {
+    LINEUP_DEFAULTS,
+    PLAYER_DEFAULTS,
+    TEAM_DEFAULTS,
+    type Lineup,
+    type Player,
+    type Tag,
+    type Team,
+} from '../src/domain/records';
 
 export const NOW = '2027-04-01T09:00:00.000Z';
 
@@ -42,25 +50,13 @@ export function buildRoster(playerCount: number, overrides: Partial<Player> = {}
 /** Builds an empty nine-slot lineup with no DH. */
 export function buildLineup(overrides: Partial<Lineup> = {}): Lineup {
     return {
+        ...LINEUP_DEFAULTS,
         id: 'lineup-1',
         teamId: 'team-1',
         title: 'Spring opener',
         gameDate: '2027-04-10',
         opponent: 'Bears',
-        competition: null,
-        venue: null,
-        dhMode: false,
         slots: STANDARD_POSITIONS.map((_, index) => ({ order: index + 1, playerId: null, position: null })),
-        pitcherPlayerId: null,
-        battingFormat: 'standard',
-        outfielderCount: 3,
-        vacantPositions: [],
-        absentPlayerIds: [],
-        guestPlayerIds: [],
-        substitutions: [],
-        playerSnapshots: {},
-        game: null,
-        inningPlan: null,
         createdAt: NOW,
         updatedAt: NOW,
         ...overrides,

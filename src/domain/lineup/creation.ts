@@ -1,4 +1,12 @@
-import { lineupDetailsSchema, MAX_TITLE_LENGTH, MIN_SLOT_COUNT, type Lineup, type LineupDetails, type Player } from '../records';
+import {
+    LINEUP_DEFAULTS,
+    lineupDetailsSchema,
+    MAX_TITLE_LENGTH,
+    MIN_SLOT_COUNT,
+    type Lineup,
+    type LineupDetails,
+    type Player,
+} from '../records';
 import { getMinSlotCount, isLineupEmpty } from './alignment';
 import { turnDhOff, turnDhOn } from './designatedHitter';
 import type { LineupEdit } from './edit';
@@ -49,21 +57,14 @@ export function findLastLineup(lineups: readonly Lineup[], { id, teamId }: Pick<
 export function createLineup({ id, teamId, details, dhMode, lineups, roster, now }: CreateLineupOptions): Lineup {
     const { battingFormat, slotCount, outfielderCount } = getRememberedFormat(lineups, teamId);
     const lineup: Lineup = {
+        ...LINEUP_DEFAULTS,
         id,
         teamId,
         ...lineupDetailsSchema.parse(details),
         dhMode: dhMode && battingFormat === 'standard',
         slots: createEmptySlots(slotCount),
-        pitcherPlayerId: null,
         battingFormat,
         outfielderCount,
-        vacantPositions: [],
-        absentPlayerIds: [],
-        guestPlayerIds: [],
-        substitutions: [],
-        playerSnapshots: {},
-        game: null,
-        inningPlan: null,
         createdAt: now,
         updatedAt: now,
     };

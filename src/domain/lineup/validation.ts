@@ -1,6 +1,5 @@
 import type { SpotPosition } from '../positions';
-import type { Alignment, Lineup, Player } from '../records';
-import { MAX_SLOT_COUNT } from '../records';
+import { MAX_SLOT_COUNT, type Alignment, type Lineup, type Player } from '../records';
 import { getBatterIds, getPlayerIdAtSpot, getSpots, hasTwoWayPlayer } from './alignment';
 import { getBench } from './players';
 

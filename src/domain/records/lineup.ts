@@ -106,3 +106,21 @@ export type Game = z.infer<typeof gameSchema>;
 export type InningPlan = z.infer<typeof inningPlanSchema>;
 export type LineupDetails = z.infer<typeof lineupDetailsSchema>;
 export type Lineup = z.infer<typeof lineupSchema>;
+
+export const LINEUP_DEFAULTS: Omit<Lineup, 'id' | 'teamId' | 'title' | 'slots' | 'createdAt' | 'updatedAt'> = {
+    gameDate: null,
+    opponent: null,
+    competition: null,
+    venue: null,
+    dhMode: false,
+    pitcherPlayerId: null,
+    battingFormat: 'standard',
+    outfielderCount: 3,
+    vacantPositions: [],
+    absentPlayerIds: [],
+    guestPlayerIds: [],
+    substitutions: [],
+    playerSnapshots: {},
+    game: null,
+    inningPlan: null,
+};
