@@ -3,7 +3,12 @@ import type { Locator } from '@playwright/test';
 import { longPress, startTouch } from '../../support/touch';
 import type { Scene, SceneContext } from '../scene';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Wellington';
+const LONG_NAMES = [
+    'Maximiliana Featherstonehaugh-Wellington',
+    '勅使河原 真理子アレクサンドラ',
+    'Christopher Papadopoulos Jr.',
+    '左衛門三郎 龍之介',
+];
 
 function getSpot({ page, t }: SceneContext, position: 'P' | 'LF' | 'SS'): Locator {
     return page.getByRole('button', { name: new RegExp(`^${t(`positions.${position}`)}:`) });
@@ -59,7 +64,9 @@ export const scenes: Scene[] = [
             ...sample,
             players: sample.players
                 .slice(1)
-                .map((player, index) => (index % 3 === 0 ? { ...player, name: `${index} ${LONG_NAME.slice(3)}` } : player)),
+                .map((player, index) =>
+                    index % 3 === 0 ? { ...player, name: LONG_NAMES[(index / 3) % LONG_NAMES.length] } : player
+                ),
         }),
     },
     {
@@ -74,6 +81,29 @@ export const scenes: Scene[] = [
     { name: 'editor-selection', path: '/lineup/full', act: (context) => getSpot(context, 'SS').tap() },
     { name: 'editor-spot-picker', path: '/lineup/partial', act: (context) => getSpot(context, 'LF').tap() },
     { name: 'editor-order', path: '/lineup/partial', act: openOrder },
+    {
+        name: 'editor-order-dh',
+        path: '/lineup/dh',
+        act: async (context) => {
+            await openOrder(context);
+            await context.page.getByRole('button', { name: context.t('editor.nonBattingPitcher') }).scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'editor-bench-no-match',
+        path: '/lineup/full',
+        getRecords: (sample) => ({
+            ...sample,
+            players: sample.players.map((player, index) => (index < 9 ? player : { ...player, tagIds: [] })),
+        }),
+        act: ({ page, records }) => page.getByRole('radio', { name: records.tags[0].name }).tap(),
+    },
+    {
+        name: 'editor-refused',
+        path: '/lineup/partial',
+        getRecords: (sample) => ({ ...sample, players: sample.players.slice(0, 6) }),
+        act: (context) => tapButton(context, context.t('editor.autoFill')),
+    },
     { name: 'editor-slot-actions', path: '/lineup/full', act: async (context) => (await openOrder(context)).tap() },
     {
         name: 'editor-position',
@@ -96,6 +126,16 @@ export const scenes: Scene[] = [
     { name: 'editor-dh-off', path: '/lineup/dh', act: ({ page }) => page.getByRole('switch').tap() },
     { name: 'editor-menu', path: '/lineup/full', act: (context) => tapButton(context, context.t('editor.more')) },
     { name: 'history', path: '/lineup/partial', act: openHistory },
+    {
+        name: 'history-failed',
+        path: '/lineup/partial',
+        act: async (context) => {
+            await tapButton(context, context.t('editor.autoFill'));
+            await context.page.evaluate("localStorage.setItem('history/partial/0', 'truncated')");
+            await context.page.goto('/lineup/partial/history');
+            await context.page.getByText(context.t('history.loadFailed')).waitFor();
+        },
+    },
     {
         name: 'history-preview',
         path: '/lineup/partial',

@@ -12,6 +12,7 @@ import {
     getPlayerLabel,
     isLineupEmpty,
 } from '../../domain/lineup';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ApplyEdit } from '../../hooks/useLineupEdit';
 import { selectLastLineup, useAppSelector } from '../../state';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
@@ -50,6 +51,8 @@ function SelectionStatus({
     const { t } = useTranslation();
     const { lineup, roster, setSheet } = editor;
     const slot = source.from && findSlotByPosition(lineup, source.from);
+    const message = t('editor.banner.selected', { player: getPlayerLabel(lineup, roster, source.playerId) });
+    useAnnouncement(message);
     const action = slot
         ? {
               label: t('editor.actions.substitute'),
@@ -63,7 +66,7 @@ function SelectionStatus({
                 role="alert"
                 tone="neutral"
                 icon="gesture-tap"
-                message={t('editor.banner.selected', { player: getPlayerLabel(lineup, roster, source.playerId) })}
+                message={message}
                 action={action}
                 style={styles.fill}
             />

@@ -19,6 +19,8 @@ export function HistoryRow({ entry, isCurrent, onPress }: HistoryRowProps): Reac
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const language = useLanguage();
+    const time = formatDate(entry.at, 'time', language);
+    const { game } = entry.snapshot;
     return (
         <ListRow
             leading={
@@ -27,7 +29,7 @@ export function HistoryRow({ entry, isCurrent, onPress }: HistoryRowProps): Reac
                 </Numeral>
             }
             title={translateChange(t, entry.description)}
-            description={formatDate(entry.at, 'dateTime', language)}
+            description={game ? `${time} · ${t('gameDay.game.inning', { inning: game.inning })}` : time}
             trailing={
                 isCurrent ? (
                     <StatusBadge tone="success" label={t('history.current')} />

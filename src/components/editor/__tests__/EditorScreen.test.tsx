@@ -68,6 +68,14 @@ describe('tapping', () => {
         expect(getPlayerIdAtSpot(editor.getLineup(), 'SS')).toBe('player-6');
     });
 
+    it('tells a screen reader what to do with a selected player', async () => {
+        await renderEditor(buildLineup());
+
+        await pressButton(/^Ken Ota/);
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Tap a spot for #7 Ota');
+    });
+
     it('swaps two tapped fielders', async () => {
         const editor = await renderEditor(buildFullLineup());
 
@@ -253,6 +261,25 @@ describe('a failed write', () => {
 });
 
 describe('the history screen', () => {
+    it('groups the entries by day', async () => {
+        await renderEditor(buildFullLineup(buildRoster(9), { createdAt: '2025-05-03T12:00:00.000Z' }));
+        await dragFromSpot('SS', 'bench');
+        await dragFromSpot('P', 'bench');
+
+        await pressButton('History');
+
+        expect(screen.getAllByRole('heading', { name: /, \d{4}$/ })).toHaveLength(2);
+    });
+
+    it('shows the inning of a change during the game', async () => {
+        await renderEditor(buildFullLineup());
+        await pressButton('Start game');
+
+        await pressButton('History');
+
+        expect(screen.getByText(/M · Inning 1$/)).toBeOnTheScreen();
+    });
+
     it('previews an entry without changing the lineup', async () => {
         const editor = await renderEditor(buildFullLineup());
         await dragFromSpot('SS', 'bench');
