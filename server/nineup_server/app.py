@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -37,6 +38,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         database = Database(settings)
         scheduler = create_purge_scheduler(database)
         scheduler.start()
+        # Parsing a large export triggers full garbage collections, which would otherwise scan every imported module.
+        gc.freeze()
         yield {"app_state": AppState(settings, database, ShareService(database, settings))}
         scheduler.shutdown()
         await database.close()

@@ -4,7 +4,7 @@ import math
 from collections.abc import Mapping
 from datetime import timedelta
 
-from sqlalchemy import BigInteger, Table, bindparam, func, literal, select
+from sqlalchemy import BigInteger, Executable, Table, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -23,51 +23,65 @@ IS_RECORDED_LOOKUP = (
     & (lookups.c.created_at > func.now() - DAY)
 )
 
+# Statements are built once, because building them per request would lengthen the time that the client lock is held.
+LOCK_CLIENT = select(func.pg_advisory_xact_lock(bindparam("lock_id", type_=BigInteger)))
+SELECT_RECORDED_LOOKUP = select(lookups.c.code).where(IS_RECORDED_LOOKUP)
+INSERT_EXPORT = insert(exports).values(created_at=func.now())
+# The conflicting row, if any, is over a day old and not yet purged.
+UPSERT_LOOKUP = (
+    insert(lookups)
+    .values(created_at=func.now())
+    .on_conflict_do_update(constraint=lookups.primary_key, set_={"created_at": func.now()})
+)
 
-async def lock_client(connection: AsyncConnection, client_key: bytes) -> None:
-    """Serialize the client's transactions, so that concurrent requests cannot all pass on the same count."""
-    lock_id = int.from_bytes(client_key[:8], signed=True)
-    await connection.execute(select(func.pg_advisory_xact_lock(literal(lock_id, BigInteger))))
 
-
-async def check_limits(
-    connection: AsyncConnection, table: Table, client_key: bytes, limit_by_window: Mapping[timedelta, int]
-) -> None:
-    """Raise RateLimitExceededError if the client's rows in table fill any window."""
+def build_delay_query(table: Table, limit_by_window: Mapping[timedelta, int]) -> Executable:
+    """Build the query for the time until the rows of :client_key in table leave room in every window."""
     # A window has room again once its limit-th newest row has left it.
     reset_times = [
         select(table.c.created_at + window)
-        .where(table.c.client_key == client_key)
+        .where(table.c.client_key == bindparam("client_key"))
         .order_by(table.c.created_at.desc())
         .offset(limit - 1)
         .limit(1)
         .scalar_subquery()
         for window, limit in limit_by_window.items()
     ]
-    delay: timedelta | None = await connection.scalar(select(func.greatest(*reset_times) - func.statement_timestamp()))
+    return select(func.greatest(*reset_times) - func.statement_timestamp())
+
+
+async def lock_client(connection: AsyncConnection, client_key: bytes) -> None:
+    """Serialize the client's transactions, so that concurrent requests cannot all pass on the same count."""
+    await connection.execute(LOCK_CLIENT, {"lock_id": int.from_bytes(client_key[:8], signed=True)})
+
+
+async def check_limits(connection: AsyncConnection, delay_query: Executable, client_key: bytes) -> None:
+    """Raise RateLimitExceededError if delay_query returns a positive delay for client_key."""
+    delay: timedelta | None = await connection.scalar(delay_query, {"client_key": client_key})
     if delay is not None and delay > timedelta(0):
         raise RateLimitExceededError(math.ceil(delay.total_seconds()))
 
 
-async def record_lookup(database: Database, settings: Settings, client_key: bytes, code: str) -> None:
-    """Count code against the client's lookup limits, unless it is already counted."""
-    async with database.begin() as connection:
-        await lock_client(connection, client_key)
-        parameters = {"client_key": client_key, "code": code}
-        if await connection.scalar(select(lookups.c.code).where(IS_RECORDED_LOOKUP), parameters):
-            return
-        limit_by_window = {HOUR: settings.lookups_per_hour, DAY: settings.lookups_per_day}
-        await check_limits(connection, lookups, client_key, limit_by_window)
-        # The conflicting row, if any, is over a day old and not yet purged.
-        await connection.execute(
-            insert(lookups)
-            .values(client_key=client_key, code=code, created_at=func.now())
-            .on_conflict_do_update(constraint=lookups.primary_key, set_={"created_at": func.now()})
+class RateLimiter:
+    def __init__(self, database: Database, settings: Settings) -> None:
+        self._database = database
+        self._lookup_delay_query = build_delay_query(
+            lookups, {HOUR: settings.lookups_per_hour, DAY: settings.lookups_per_day}
         )
+        self._export_delay_query = build_delay_query(exports, {DAY: settings.exports_per_day})
 
+    async def record_lookup(self, client_key: bytes, code: str) -> None:
+        """Count code against the client's lookup limits, unless it is already counted."""
+        async with self._database.begin() as connection:
+            await lock_client(connection, client_key)
+            parameters = {"client_key": client_key, "code": code}
+            if await connection.scalar(SELECT_RECORDED_LOOKUP, parameters):
+                return
+            await check_limits(connection, self._lookup_delay_query, client_key)
+            await connection.execute(UPSERT_LOOKUP, parameters)
 
-async def record_export(database: Database, settings: Settings, client_key: bytes) -> None:
-    async with database.begin() as connection:
-        await lock_client(connection, client_key)
-        await check_limits(connection, exports, client_key, {DAY: settings.exports_per_day})
-        await connection.execute(insert(exports).values(client_key=client_key, created_at=func.now()))
+    async def record_export(self, client_key: bytes) -> None:
+        async with self._database.begin() as connection:
+            await lock_client(connection, client_key)
+            await check_limits(connection, self._export_delay_query, client_key)
+            await connection.execute(INSERT_EXPORT, {"client_key": client_key})
