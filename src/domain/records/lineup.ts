@@ -75,7 +75,7 @@ export const lineupDetailsSchema = z.object({
     venue: createRequiredTextSchema(MAX_TITLE_LENGTH).nullable(),
 });
 
-export const lineupSchema = z.object({
+const lineupObjectSchema = z.object({
     id: idSchema,
     teamId: idSchema,
     ...lineupDetailsSchema.shape,
@@ -97,6 +97,9 @@ export const lineupSchema = z.object({
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
 });
+
+/** Compiled, because validating lineups is most of the work of start-up, of reading a history and of an import. */
+export const lineupSchema = z.compile(lineupObjectSchema);
 
 export type LineupSlot = z.infer<typeof slotSchema>;
 export type Alignment = z.infer<typeof alignmentSchema>;
