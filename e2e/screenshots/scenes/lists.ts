@@ -184,7 +184,7 @@ const settingsScenes: Scene[] = [
     {
         name: 'settings-about',
         path: '/settings',
-        act: ({ page, t }) => page.getByText(t('settings.appName')).scrollIntoViewIfNeeded(),
+        act: ({ page, t }) => page.getByText(t('common.appName')).scrollIntoViewIfNeeded(),
     },
 ];
 

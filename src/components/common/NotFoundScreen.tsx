@@ -10,7 +10,7 @@ import { Screen } from './Screen';
 export function NotFoundScreen(): ReactElement {
     const { t } = useTranslation();
     return (
-        <Screen title="Nineup">
+        <Screen title={t('common.appName')}>
             <EmptyState icon="sign-direction" title={t('common.notFound.title')} message={t('common.notFound.message')}>
                 <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
             </EmptyState>

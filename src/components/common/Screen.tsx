@@ -30,11 +30,12 @@ export function Screen({ title, subtitle, leading = 'back', actions, isFullWidth
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+    const widthStyle = !isFullWidth && styles.limitedWidth;
 
     return (
         <View style={[styles.screen, { backgroundColor: colors.background }]}>
             <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
-                <View style={styles.headerContent}>
+                <View style={[styles.headerContent, widthStyle]}>
                     <View style={[styles.titleRow, leading === 'none' && styles.tabTitleRow]}>
                         {leading !== 'none' && (
                             <HeaderButton
@@ -66,7 +67,7 @@ export function Screen({ title, subtitle, leading = 'back', actions, isFullWidth
                     ) : null}
                 </View>
             </View>
-            <View style={[styles.content, sideInsets, !isFullWidth && styles.limitedContent]}>
+            <View style={[styles.content, sideInsets, widthStyle]}>
                 <StorageAlert />
                 {children}
             </View>
@@ -89,6 +90,6 @@ const styles = StyleSheet.create({
         marginRight: SPACING.md,
         color: BRAND_COLORS.onNavyMuted,
     },
-    content: { flex: 1, width: '100%', alignSelf: 'center' },
-    limitedContent: { maxWidth: MAX_CONTENT_WIDTH },
+    content: { flex: 1 },
+    limitedWidth: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

@@ -1,5 +1,3 @@
-import { isSameYear } from 'date-fns/isSameYear';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +6,7 @@ import { Text } from 'react-native-paper';
 
 import type { Lineup } from '../../domain/records';
 import { useLanguage } from '../../hooks/useLanguage';
-import { formatDate } from '../../i18n/dates';
+import { formatGameDate, formatMatchup } from '../../i18n/lineupSummary';
 import { selectTeam, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -29,9 +27,7 @@ export const LineupCard = memo(function LineupCard({ lineup, now, onOpenMenu }: 
     const { colors } = useAppTheme();
     const language = useLanguage();
     const { id, title, opponent, gameDate } = lineup;
-    const team = useAppSelector((state) => selectTeam(state, lineup.teamId)?.name);
-    const matchup = opponent ? t('common.matchup', { team, opponent }) : team;
-    const date = gameDate && formatDate(gameDate, isSameYear(parseISO(gameDate), now) ? 'weekdayMonthDay' : 'fullDate', language);
+    const teamName = useAppSelector((state) => selectTeam(state, lineup.teamId)?.name ?? '');
     const mutedText = { color: colors.onSurfaceVariant };
 
     return (
@@ -48,9 +44,9 @@ export const LineupCard = memo(function LineupCard({ lineup, now, onOpenMenu }: 
                     </Text>
                     <View style={styles.game}>
                         <Text variant="bodySmall" numberOfLines={2} style={[styles.matchup, mutedText]}>
-                            {matchup}
+                            {formatMatchup(t, teamName, opponent)}
                         </Text>
-                        {date && <Text variant="bodySmall">{date}</Text>}
+                        {gameDate && <Text variant="bodySmall">{formatGameDate(gameDate, language, now)}</Text>}
                     </View>
                     <View style={styles.status}>
                         <StatusBadge {...getLineupStatus(lineup, t)} />

@@ -13,7 +13,7 @@ export function AppIdentity(): ReactElement {
     return (
         <View style={styles.identity}>
             <Image aria-hidden source={require('../../../assets/logo.png')} style={styles.logo} />
-            <Text variant="titleLarge">{t('settings.appName')}</Text>
+            <Text variant="titleLarge">{t('common.appName')}</Text>
             <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
                 {t('settings.version', { version: appConfig.expo.version })}
             </Text>

@@ -9,7 +9,7 @@ import { AppearanceProviders } from './AppearanceProviders';
 function ErrorMessage({ onRetry }: { onRetry: () => void }): ReactElement {
     const { t } = useTranslation();
     return (
-        <Screen title="Nineup" leading="none">
+        <Screen title={t('common.appName')} leading="none">
             <EmptyState
                 tone="error"
                 icon="alert-circle-outline"

@@ -10,7 +10,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { loadStoredData, selectLoadStatus, useAppDispatch, useAppSelector } from '../../state';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { loadStoredData, selectLoadStatus, selectStorageStatus, useAppDispatch, useAppSelector } from '../../state';
 import { FONT_ASSETS } from '../../styles/fonts';
 import { useAppTheme } from '../../styles/theme';
 import { Button, EmptyState, LoadingState, Screen } from '../common';
@@ -27,6 +28,8 @@ function RootStack(): ReactElement {
     const dispatch = useAppDispatch();
     const loadStatus = useAppSelector(selectLoadStatus);
     const isMotionReduced = useReducedMotion();
+    const hasWriteError = useAppSelector((state) => selectStorageStatus(state).hasWriteError);
+    useAnnouncement(hasWriteError ? t('common.storage.writeFailed') : undefined);
 
     useEffect(() => {
         if (loadStatus !== 'loading') {
@@ -36,7 +39,7 @@ function RootStack(): ReactElement {
 
     if (loadStatus !== 'ready') {
         return (
-            <Screen title="Nineup" leading="none">
+            <Screen title={t('common.appName')} leading="none">
                 {loadStatus === 'loading' ? (
                     <LoadingState />
                 ) : (

@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SnackbarContext, type SnackbarAction } from '../../hooks/useSnackbar';
-import { MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/metrics';
 
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 5000;
@@ -45,7 +45,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
                         // `showSnackbar` announces the text, and TalkBack would repeat a live region.
                         accessibilityLiveRegion="none"
                         theme={isMotionReduced ? REDUCED_MOTION_THEME : undefined}
-                        wrapperStyle={styles.snackbar}
+                        wrapperStyle={styles.wrapper}
+                        style={styles.snackbar}
                     >
                         {message.text}
                     </Snackbar>
@@ -57,6 +58,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 
 const styles = StyleSheet.create({
     container: { position: 'absolute', left: 0, right: 0, bottom: BOTTOM_OFFSET, alignItems: 'center', pointerEvents: 'box-none' },
-    snackbar: { position: 'relative', maxWidth: 560 },
+    snackbar: { borderRadius: RADIUS.control },
+    wrapper: { position: 'relative', maxWidth: 560 },
     action: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,4 +1,5 @@
 export const common = {
+    appName: 'Nineup',
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',

@@ -13,6 +13,5 @@ export const settings = {
     teamsDescription: 'Add, rename and set rules',
     backup: 'Backup',
     backupDescription: 'Save everything to a file, or open one',
-    appName: 'Nineup',
     version: 'Version {{version}}',
 };

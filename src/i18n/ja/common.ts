@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+    appName: 'ナインアップ',
     back: '戻る',
     close: '閉じる',
     cancel: 'キャンセル',

@@ -5,7 +5,7 @@ export const lineups: typeof english = {
     importByCode: 'コード入力',
     export: 'エクスポート',
     empty: { title: 'オーダーがまだありません', message: '守備位置と打順を決めましょう。', addPlayers: '選手を登録' },
-    emptyTeam: '{{team}}のオーダーはまだありません',
+    emptyTeam: '{{team}}の\nオーダーはまだありません',
     status: {
         ready: '準備完了',
         empty: '未入力',

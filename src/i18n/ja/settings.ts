@@ -15,6 +15,5 @@ export const settings: typeof english = {
     teamsDescription: '追加、名前の変更、ルールの設定',
     backup: 'バックアップ',
     backupDescription: 'ファイルへの保存と読み込み',
-    appName: 'ナインアップ',
     version: 'バージョン {{version}}',
 };
