@@ -33,12 +33,18 @@ export interface StepSettings {
     temperature: number;
     /** The cost that one unit of penalty equals when a move is judged. */
     penaltyWeight: number;
-    /** The chance that a swap of two rows extends to one more column, which lets it keep the rows' totals. */
-    extensionProbability: number;
+    /** A move swaps up to this many consecutive columns. A swap of several columns can keep both rows' totals. */
+    maxSwapLength: number;
 }
 
 /** The chance that a move starts from a row that has a penalty, when there is one. */
-const FOCUS_PROBABILITY = 0.6;
+const FOCUS_PROBABILITY = 0.8;
+/** The part of a weight above 1 that is left after each `updateWeights`. */
+const WEIGHT_RETENTION = 0.8;
+
+function getNextWeight(weight: number, penalty: number): number {
+    return 1 + (weight - 1) * WEIGHT_RETENTION + (penalty > 0 ? 1 : 0);
+}
 
 /** Simulated annealing that remembers the best table it visits. A move swaps two rows' values and scores only those two rows. */
 export class Annealer<Value> {
@@ -48,6 +54,10 @@ export class Annealer<Value> {
     private readonly sharedKeys: number[];
     private readonly movableRowIndexes: number[][];
     private readonly movableColumnIndexes: number[];
+    private readonly minRowPenalties: number[];
+    private minSharedPenalty: number;
+    private rowWeights: number[];
+    private sharedWeight = 1;
     private penalizedRowIndexes: number[];
     private sharedPenalty: number;
     private penalty: number;
@@ -63,6 +73,9 @@ export class Annealer<Value> {
         this.penalizedRowIndexes = this.findPenalizedRows();
         this.sharedKeys = this.scores.map(({ sharedKey }) => sharedKey);
         this.sharedPenalty = problem.getSharedPenalty(this.sharedKeys);
+        this.minRowPenalties = this.scores.map(({ penalty }) => penalty);
+        this.minSharedPenalty = this.sharedPenalty;
+        this.rowWeights = this.rows.map(() => 1);
         this.penalty = this.scores.reduce((sum, { penalty }) => sum + penalty, this.sharedPenalty);
         this.cost = this.scores.reduce((sum, { cost }) => sum + cost, 0);
         this.best = { rows: [...this.rows], penalty: this.penalty, cost: this.cost };
@@ -78,6 +91,17 @@ export class Annealer<Value> {
         return this.movableColumnIndexes.length > 0;
     }
 
+    /** The penalty that no move tried so far removes, accepted or not: the sum of each row's minimum and the shared minimum. */
+    get persistentPenalty(): number {
+        return this.minRowPenalties.reduce((sum, penalty) => sum + penalty, this.minSharedPenalty);
+    }
+
+    /** Constraint weighting: a penalty that lasts weighs more and more, until a move that trades it for another is accepted. */
+    updateWeights(): void {
+        this.rowWeights = this.rowWeights.map((weight, rowIndex) => getNextWeight(weight, this.scores[rowIndex].penalty));
+        this.sharedWeight = getNextWeight(this.sharedWeight, this.sharedPenalty);
+    }
+
     /** Stops early once nothing is left to improve. */
     runSteps(stepCount: number, settings: StepSettings): void {
         for (let step = 0; step < stepCount && (this.needsCost || this.penalty > 0); step++) {
@@ -85,8 +109,12 @@ export class Annealer<Value> {
         }
     }
 
+    private drawIndex(length: number): number {
+        return Math.floor(uniformFloat32(this.random) * length);
+    }
+
     private pickIndex(indexes: readonly number[]): number {
-        return indexes[Math.floor(uniformFloat32(this.random) * indexes.length)];
+        return indexes[this.drawIndex(indexes.length)];
     }
 
     private pickRow(rowIndexes: readonly number[]): number {
@@ -120,12 +148,15 @@ export class Annealer<Value> {
         }
         const firstRow = this.rows[first].slice();
         const secondRow = this.rows[second].slice();
-        let nextColumn = column;
-        do {
-            firstRow[nextColumn] = this.rows[second][nextColumn];
-            secondRow[nextColumn] = this.rows[first][nextColumn];
-            nextColumn = this.pickIndex(this.movableColumnIndexes);
-        } while (uniformFloat32(this.random) < settings.extensionProbability && this.canSwap(first, second, nextColumn));
+        const columnCount = firstRow.length;
+        const swapLength = 1 + this.drawIndex(Math.min(settings.maxSwapLength, columnCount));
+        for (let offset = 0; offset < swapLength; offset++) {
+            const nextColumn = (column + offset) % columnCount;
+            if (offset === 0 || this.canSwap(first, second, nextColumn)) {
+                firstRow[nextColumn] = this.rows[second][nextColumn];
+                secondRow[nextColumn] = this.rows[first][nextColumn];
+            }
+        }
         this.tryRows(first, firstRow, second, secondRow, settings);
     }
 
@@ -136,14 +167,19 @@ export class Annealer<Value> {
         secondRow: Value[],
         { temperature, penaltyWeight }: StepSettings
     ): void {
-        const { problem, scores, sharedKeys } = this;
+        const { problem, scores, sharedKeys, rowWeights, minRowPenalties } = this;
         const firstScore = problem.scoreRow(first, firstRow, this.needsCost);
         const secondScore = problem.scoreRow(second, secondRow, this.needsCost);
-        const rowPenaltyChange = firstScore.penalty + secondScore.penalty - scores[first].penalty - scores[second].penalty;
+        minRowPenalties[first] = Math.min(minRowPenalties[first], firstScore.penalty);
+        minRowPenalties[second] = Math.min(minRowPenalties[second], secondScore.penalty);
+        const firstChange = firstScore.penalty - scores[first].penalty;
+        const secondChange = secondScore.penalty - scores[second].penalty;
+        const weightedChange = firstChange * rowWeights[first] + secondChange * rowWeights[second];
         const costChange = firstScore.cost + secondScore.cost - scores[first].cost - scores[second].cost;
         // Drawing the acceptance threshold first rejects most moves before the shared penalty, the slowest part, is computed.
         const maxIncrease = -temperature * Math.log(1 - uniformFloat32(this.random));
-        const maxSharedPenalty = this.sharedPenalty - rowPenaltyChange + (maxIncrease - costChange) / penaltyWeight;
+        const maxSharedPenalty =
+            this.sharedPenalty + ((maxIncrease - costChange) / penaltyWeight - weightedChange) / this.sharedWeight;
         if (maxSharedPenalty < 0) {
             return;
         }
@@ -153,22 +189,22 @@ export class Annealer<Value> {
             nextKeys[first] = firstScore.sharedKey;
             nextKeys[second] = secondScore.sharedKey;
             sharedPenalty = problem.getSharedPenalty(nextKeys);
+            this.minSharedPenalty = Math.min(this.minSharedPenalty, sharedPenalty);
         }
         if (sharedPenalty > maxSharedPenalty) {
             return;
         }
 
-        const hasNewPenalties = firstScore.penalty !== scores[first].penalty || secondScore.penalty !== scores[second].penalty;
         this.rows[first] = firstRow;
         this.rows[second] = secondRow;
         scores[first] = firstScore;
         scores[second] = secondScore;
         sharedKeys[first] = firstScore.sharedKey;
         sharedKeys[second] = secondScore.sharedKey;
-        this.penalty += rowPenaltyChange + sharedPenalty - this.sharedPenalty;
+        this.penalty += firstChange + secondChange + sharedPenalty - this.sharedPenalty;
         this.sharedPenalty = sharedPenalty;
         this.cost += costChange;
-        if (hasNewPenalties) {
+        if (firstChange !== 0 || secondChange !== 0) {
             this.penalizedRowIndexes = this.findPenalizedRows();
         }
         if (this.penalty < this.best.penalty || (this.penalty === this.best.penalty && this.cost < this.best.cost)) {

@@ -5,17 +5,47 @@ import { Annealer, type SearchProblem, type Solution, type StepSettings } from '
 /** The steps between two yields. */
 const SLICE_STEP_COUNT = 250;
 
-/** Divided by the lowest penalty found, so a table that is far from valid is given up sooner than a near miss. */
-const MAX_REPAIR_STEP_COUNT = 240_000;
-const REPAIR_SETTINGS: StepSettings = { temperature: 0.4, penaltyWeight: 1, extensionProbability: 0.85 };
+/** The steps that a hard table needs grow about as the square of its cell count. */
+const REPAIR_STEPS_PER_SQUARED_CELL = 20;
+const MAX_REPAIR_STEP_COUNT = 300_000;
+/** A penalty that no move has removed within this part of the repair steps is taken to be unavoidable. */
+const PERSISTENCE_RATIO = 0.1;
+const REPAIR_SETTINGS: StepSettings = { temperature: 0.2, penaltyWeight: 1, maxSwapLength: Infinity };
 /** The part of the reported progress that the repair phase takes. */
 const REPAIR_PROGRESS = 0.8;
 
 const REFINE_STEPS_PER_CELL = 100;
 
-/** Cools down while a violation grows dearer: early steps may cross invalid tables, and late steps settle on a valid one. */
+/** Lowers the temperature and raises the penalty weight: early steps may cross invalid tables, and late steps end on a valid one. */
 function getRefineSettings(progress: number): StepSettings {
-    return { temperature: 3 * 0.1 ** progress, penaltyWeight: 6 * 5 ** progress, extensionProbability: 0.6 };
+    return { temperature: 3 * 0.1 ** progress, penaltyWeight: 6 * 5 ** progress, maxSwapLength: 3 };
+}
+
+/** Lowers the penalty until it is 0, only unavoidable penalties are left, or the steps are used up. */
+function* repairTable<Value>(annealer: Annealer<Value>, cellCount: number): Generator<number, Solution<Value>> {
+    const maxStepCount = Math.min(REPAIR_STEPS_PER_SQUARED_CELL * cellCount ** 2, MAX_REPAIR_STEP_COUNT);
+    let progress = 0;
+    for (let stepCount = SLICE_STEP_COUNT; annealer.best.penalty > 0 && progress < 1; stepCount += SLICE_STEP_COUNT) {
+        annealer.runSteps(SLICE_STEP_COUNT, REPAIR_SETTINGS);
+        annealer.updateWeights();
+        const { penalty } = annealer.best;
+        if (stepCount >= maxStepCount * PERSISTENCE_RATIO && penalty === annealer.persistentPenalty) {
+            break;
+        }
+        // A table with a penalty above 2 is rarely repairable, so it gets only a fraction of `maxStepCount`.
+        progress = Math.max(progress, Math.min((stepCount * Math.max(penalty - 1, 1)) / maxStepCount, 1));
+        yield progress * REPAIR_PROGRESS;
+    }
+    return annealer.best;
+}
+
+function* refineTable<Value>(annealer: Annealer<Value>, cellCount: number): Generator<number, Solution<Value>> {
+    const sliceCount = Math.ceil((cellCount * REFINE_STEPS_PER_CELL) / SLICE_STEP_COUNT);
+    for (let slice = 1; slice <= sliceCount; slice++) {
+        annealer.runSteps(SLICE_STEP_COUNT, getRefineSettings(slice / sliceCount));
+        yield REPAIR_PROGRESS + (1 - REPAIR_PROGRESS) * (slice / sliceCount);
+    }
+    return annealer.best;
 }
 
 /**
@@ -27,19 +57,7 @@ export function* searchTable<Value>(problem: SearchProblem<Value>, random: Rando
     if (!repairer.canMove) {
         return repairer.best;
     }
-    let repairProgress = 0;
-    for (let stepCount = SLICE_STEP_COUNT; repairer.best.penalty > 0 && repairProgress < 1; stepCount += SLICE_STEP_COUNT) {
-        repairer.runSteps(SLICE_STEP_COUNT, REPAIR_SETTINGS);
-        repairProgress = Math.max(repairProgress, Math.min((stepCount * repairer.best.penalty) / MAX_REPAIR_STEP_COUNT, 1));
-        yield repairProgress * REPAIR_PROGRESS;
-    }
-
-    const refiner = new Annealer({ ...problem, initialRows: repairer.best.rows }, random, true);
     const movableCellCount = problem.isMovable.flat().filter(Boolean).length;
-    const sliceCount = Math.ceil((movableCellCount * REFINE_STEPS_PER_CELL) / SLICE_STEP_COUNT);
-    for (let slice = 1; slice <= sliceCount; slice++) {
-        refiner.runSteps(SLICE_STEP_COUNT, getRefineSettings(slice / sliceCount));
-        yield REPAIR_PROGRESS + (1 - REPAIR_PROGRESS) * (slice / sliceCount);
-    }
-    return refiner.best;
+    const { rows } = yield* repairTable(repairer, movableCellCount);
+    return yield* refineTable(new Annealer({ ...problem, initialRows: rows }, random, true), movableCellCount);
 }
