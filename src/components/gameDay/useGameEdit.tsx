@@ -55,12 +55,12 @@ export function useGameEdit(lineup: Lineup, roster: readonly Player[]): ApplyEdi
     }
 
     return async (edit, confirmation) => {
-        const result = lineup.game && dispatch(previewLineupEdit(lineup.id, edit));
-        if (result?.status !== 'applied') {
-            return applyEdit(edit, confirmation);
+        const result = dispatch(previewLineupEdit(lineup.id, edit));
+        if (result.status !== 'applied') {
+            return applyEdit(() => result);
         }
         const endsDh = result.warnings.some(({ key }) => key === DH_ENDS_KEY);
-        const isSaved = await applyEdit(edit, endsDh ? createDhEndConfirmation(t, lineup, roster, result) : confirmation);
+        const isSaved = await applyEdit(() => result, endsDh ? createDhEndConfirmation(t, lineup, roster, result) : confirmation);
         if (isSaved) {
             offerAppearanceRemoval(result.lineup);
         }
