@@ -64,12 +64,22 @@ function getDoubleSwitchSteps({ t, records: { players } }: SceneContext): string
     return [t('gameDay.changes.menu'), t('gameDay.changes.doubleSwitch'), players[9].name, players[3].name, players[11].name];
 }
 
+function getDhMoveSteps({ t, records: { players } }: SceneContext): string[] {
+    const positionLabel = t('gameDay.changes.changePosition', { name: players[22].name, position: 'DH' });
+    return [t('gameDay.changes.menu'), t('gameDay.changes.several'), positionLabel];
+}
+
 export const scenes: Scene[] = [
     { name: 'game-format', path: '/lineup/partial', act: tapButtons(({ t }) => [t('editor.more'), t('gameDay.format.title')]) },
     {
         name: 'game-format-extra-hitters',
         ...editSample('full', EXTRA_HITTERS),
         act: tapButtons(({ t }) => [t('editor.more'), t('gameDay.format.title')]),
+    },
+    {
+        name: 'game-format-shorter-order',
+        ...editSample('full', EXTRA_HITTERS),
+        act: tapButtons(({ t }) => [t('editor.more'), t('gameDay.format.title'), t('gameDay.format.removeBatter')]),
     },
     { name: 'game-extra-hitters', ...editSample('full', EXTRA_HITTERS) },
     {
@@ -123,6 +133,11 @@ export const scenes: Scene[] = [
     { name: 'game-menu', ...editSample('full', THIRD_INNING), act: tapButtons(({ t }) => [t('editor.more')]) },
     { name: 'game-change-menu', ...editSample('full', THIRD_INNING), act: tapButtons(({ t }) => [t('gameDay.changes.menu')]) },
     {
+        name: 'game-pinch-batter',
+        ...editSample('full', THIRD_INNING),
+        act: tapButtons(({ t }) => [t('gameDay.changes.menu'), t('gameDay.changes.pinchRunner')]),
+    },
+    {
         name: 'game-pinch-hitter',
         ...editSample('full', THIRD_INNING),
         act: tapButtons(({ t, records }) => [t('gameDay.changes.menu'), t('gameDay.changes.pinchHitter'), records.players[3].name]),
@@ -134,14 +149,19 @@ export const scenes: Scene[] = [
     },
     { name: 'game-double-switch-preview', ...editSample('full', THIRD_INNING), act: tapButtons(getDoubleSwitchSteps) },
     {
-        name: 'game-changes-end-dh',
+        name: 'game-changes-player',
         ...editSample('dh', [startGame()]),
         act: tapButtons(({ t, records }) => [
             t('gameDay.changes.menu'),
             t('gameDay.changes.several'),
-            t('gameDay.changes.changePosition', { name: records.players[22].name, position: 'DH' }),
-            t('positions.1B'),
+            t('gameDay.changes.changePlayer', { name: records.players[22].name }),
         ]),
+    },
+    { name: 'game-changes-position', ...editSample('dh', [startGame()]), act: tapButtons(getDhMoveSteps) },
+    {
+        name: 'game-changes-end-dh',
+        ...editSample('dh', [startGame()]),
+        act: tapButtons((context) => [...getDhMoveSteps(context), context.t('positions.1B')]),
     },
     {
         name: 'game-dh-ends',

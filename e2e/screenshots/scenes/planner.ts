@@ -48,6 +48,20 @@ function blockPositions(sample: SampleRecords): SampleRecords {
     return { ...sample, players };
 }
 
+/** Adds copies of the finished game, with more of them in each later year. */
+function createThreeSeasons(sample: SampleRecords): SampleRecords {
+    const records = editLineup(FINISHED_EDITS)(sample);
+    const playedLineups = records.lineups.filter(({ game }) => game?.isFinished);
+    const copies = [2025, 2026, 2027].flatMap((year, yearIndex) =>
+        Array.from({ length: 8 * (yearIndex + 1) }, (_, index) => ({
+            ...playedLineups[0],
+            id: `${year}-${index}`,
+            gameDate: `${year}-04-01`,
+        }))
+    );
+    return { ...records, lineups: copies };
+}
+
 function setEveryoneFormat(sample: SampleRecords): SampleRecords {
     return { ...sample, lineups: sample.lineups.slice(-1).map((lineup) => ({ ...lineup, battingFormat: 'everyone' })) };
 }
@@ -157,5 +171,6 @@ export const scenes: Scene[] = [
         act: ({ page, records }) => page.getByRole('button', { name: records.players[0].name }).tap(),
     },
     { name: 'season', path: '/team/hawks/season', getRecords: editLineup(FINISHED_EDITS) },
+    { name: 'season-years', path: '/team/hawks/season', getRecords: createThreeSeasons },
     { name: 'season-empty', path: '/team/hawks/season' },
 ];

@@ -96,9 +96,9 @@ export function AttendanceSheet({ editor }: { editor: EditorContext }): ReactEle
                         variant="outlined"
                         label={t('gameDay.attendance.addGuest')}
                         onPress={() => setIsAddingGuest(true)}
-                        style={styles.fill}
+                        style={styles.button}
                     />
-                    <Button label={t('common.done')} onPress={() => setSheet(null)} style={styles.fill} />
+                    <Button label={t('common.done')} onPress={() => setSheet(null)} style={styles.button} />
                 </>
             }
         >
@@ -125,7 +125,9 @@ export function AttendanceSheet({ editor }: { editor: EditorContext }): ReactEle
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    // Each width starts from its label's, so that the longer label stays on one line at a large font size.
+    button: { flexGrow: 1, flexShrink: 1 },
     hint: { marginBottom: SPACING.sm },
-    // The margin lines the menu icon up with the checkboxes below it.
+    // The margin aligns the menu icon with the checkboxes below it.
     guestRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
 });

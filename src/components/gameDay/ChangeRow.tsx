@@ -87,7 +87,13 @@ export function ChangeRow({
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+    row: {
+        flexDirection: 'row',
+        marginHorizontal: -SPACING.sm,
+        marginBottom: 2,
+        paddingHorizontal: SPACING.xs,
+        borderRadius: RADIUS.control,
+    },
     player: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     number: { width: 28 },
     texts: { flex: 1, paddingVertical: 2 },

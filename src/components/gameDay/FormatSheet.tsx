@@ -16,8 +16,9 @@ import { getFieldingPositions, type OutfielderCount } from '../../domain/positio
 import { MAX_SLOT_COUNT } from '../../domain/records';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Button, Chip, ChipGroup, IconButton, SectionHeader, SegmentedControl, Sheet, ToggleRow } from '../common';
+import { Button, Chip, ChipGroup, SectionHeader, SegmentedControl, Sheet, ToggleRow } from '../common';
 import type { EditorContext } from '../editor/editorContext';
+import { Stepper } from './Stepper';
 
 const OUTFIELDER_COUNTS: OutfielderCount[] = [3, 4];
 
@@ -58,7 +59,6 @@ function VacantPositions({ editor: { lineup, applyEdit } }: { editor: EditorCont
 /** Each control applies at once, as its own history entry. */
 export function FormatSheet({ editor }: { editor: EditorContext }): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
     const { lineup, applyEdit, setSheet } = editor;
     const format = getFormat(lineup);
     const { slotCount, outfielderCount } = format;
@@ -109,25 +109,15 @@ export function FormatSheet({ editor }: { editor: EditorContext }): ReactElement
                 />
             </View>
             {hasExtraHitters && (
-                <View style={styles.stepper}>
-                    <View aria-live="polite" style={styles.fill}>
-                        <Text variant="labelLarge">{t('gameDay.format.batterCount', { batterCount: slotCount })}</Text>
-                    </View>
-                    <IconButton
-                        icon="minus-circle-outline"
-                        color={colors.primary}
-                        label={t('gameDay.format.removeBatter')}
-                        disabled={slotCount === minSlotCount + 1}
-                        onPress={() => changeFormat({ slotCount: slotCount - 1 })}
-                    />
-                    <IconButton
-                        icon="plus-circle-outline"
-                        color={colors.primary}
-                        label={t('gameDay.format.addBatter')}
-                        disabled={slotCount === MAX_SLOT_COUNT}
-                        onPress={() => changeFormat({ slotCount: slotCount + 1 })}
-                    />
-                </View>
+                <Stepper
+                    label={t('gameDay.format.batterCount', { batterCount: slotCount })}
+                    decrementLabel={t('gameDay.format.removeBatter')}
+                    incrementLabel={t('gameDay.format.addBatter')}
+                    value={slotCount}
+                    min={minSlotCount + 1}
+                    max={MAX_SLOT_COUNT}
+                    onChange={(count) => changeFormat({ slotCount: count })}
+                />
             )}
             <SectionHeader title={t('gameDay.format.outfield')} style={styles.section} />
             <SegmentedControl
@@ -147,6 +137,4 @@ export function FormatSheet({ editor }: { editor: EditorContext }): ReactElement
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     section: { marginTop: SPACING.sm },
-    // The margin lines the last icon up with the radio buttons above it.
-    stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
 });

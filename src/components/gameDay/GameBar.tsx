@@ -39,7 +39,11 @@ export function GameBar({ editor }: { editor: EditorContext }): ReactElement {
     }
     return (
         <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
-            <CompactText variant="titleLarge" style={[styles.inning, { color: colors.onPrimaryContainer }]}>
+            <CompactText
+                variant="titleLarge"
+                maxFontSizeMultiplier={1}
+                style={[styles.inning, { color: colors.onPrimaryContainer }]}
+            >
                 {t('gameDay.game.inning', { inning: game.inning })}
             </CompactText>
             <IconButton

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_PLANNED_INNING_COUNT } from '../../domain/records';
@@ -9,19 +9,25 @@ import { Icon, JerseyBadge, ListRow, SectionHeader, Sheet } from '../common';
 import { describeAvailability } from './availabilityText';
 import { InningPicker } from './InningPicker';
 import type { PlanView } from './planView';
+import { PlayerSheet } from './PlayerSheet';
 
 interface GameSheetProps {
     view: PlanView;
     applyEdit: ApplyEdit;
-    onSelectPlayer: (playerId: string) => void;
     onDismiss: () => void;
 }
 
 /** The length of the game, and who misses part of it. */
-export function GameSheet({ view, applyEdit, onSelectPlayer, onDismiss }: GameSheetProps): ReactElement {
+export function GameSheet({ view, applyEdit, onDismiss }: GameSheetProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { currentInning, inningCount } = view.grid;
+    const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
+    const selectedRow = view.rows.find(({ playerId }) => playerId === selectedPlayerId);
+
+    if (selectedRow) {
+        return <PlayerSheet view={view} row={selectedRow} applyEdit={applyEdit} onDismiss={() => setSelectedPlayerId(null)} />;
+    }
     return (
         <Sheet title={t('innings.gameSheet.title')} onDismiss={onDismiss}>
             {currentInning <= MAX_PLANNED_INNING_COUNT && (
@@ -41,7 +47,7 @@ export function GameSheet({ view, applyEdit, onSelectPlayer, onDismiss }: GameSh
                     title={player.name}
                     description={describeAvailability(t, view, playerId)}
                     trailing={<Icon name="chevron-right" color={colors.onSurfaceVariant} />}
-                    onPress={() => onSelectPlayer(playerId)}
+                    onPress={() => setSelectedPlayerId(playerId)}
                 />
             ))}
         </Sheet>

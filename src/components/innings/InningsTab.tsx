@@ -54,7 +54,7 @@ function Planner({ editor: { lineup, roster, applyEdit }, rules }: { editor: Edi
                 </View>
             )}
             <PlanActions view={view} applyEdit={applyEdit} />
-            {sheet && <PlanSheets view={view} sheet={sheet} applyEdit={applyEdit} setSheet={setSheet} />}
+            {sheet && <PlanSheets view={view} sheet={sheet} applyEdit={applyEdit} onDismiss={() => setSheet(null)} />}
         </View>
     );
 }

@@ -51,6 +51,7 @@ export function PlanActions({ view, applyEdit }: { view: PlanView; applyEdit: Ap
     return (
         <BottomBar>
             <Button
+                isCompact
                 variant="outlined"
                 label={t('innings.season.title')}
                 onPress={() => router.navigate(`/team/${lineup.teamId}/season`)}
@@ -58,6 +59,7 @@ export function PlanActions({ view, applyEdit }: { view: PlanView; applyEdit: Ap
             />
             {!isFinished && (
                 <Button
+                    isCompact
                     icon="auto-fix"
                     label={t(lineup.game ? 'innings.refill' : 'innings.fill')}
                     isLoading={isRunning}

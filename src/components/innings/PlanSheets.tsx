@@ -12,12 +12,11 @@ interface PlanSheetsProps {
     view: PlanView;
     sheet: PlanSheet;
     applyEdit: ApplyEdit;
-    /** Replaces the open sheet; null closes it. */
-    setSheet: (sheet: PlanSheet | null) => void;
+    onDismiss: () => void;
 }
 
-export function PlanSheets({ view, sheet, applyEdit, setSheet }: PlanSheetsProps): ReactElement | undefined {
-    const props = { view, onDismiss: () => setSheet(null) };
+export function PlanSheets({ view, sheet, applyEdit, onDismiss }: PlanSheetsProps): ReactElement | undefined {
+    const props = { view, onDismiss };
     const row = 'playerId' in sheet ? view.rows.find(({ playerId }) => playerId === sheet.playerId) : undefined;
     switch (sheet.type) {
         case 'cell':
@@ -27,9 +26,7 @@ export function PlanSheets({ view, sheet, applyEdit, setSheet }: PlanSheetsProps
         case 'inning':
             return <InningSheet {...props} initialInning={sheet.inning} />;
         case 'game':
-            return (
-                <GameSheet {...props} applyEdit={applyEdit} onSelectPlayer={(playerId) => setSheet({ type: 'player', playerId })} />
-            );
+            return <GameSheet {...props} applyEdit={applyEdit} />;
         case 'problems':
             return <ProblemsSheet {...props} />;
     }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '../../styles/theme';
@@ -39,14 +39,15 @@ export function ProblemsSheet({ view, onDismiss }: { view: PlanView; onDismiss: 
                 </Text>
             )}
             {problems.map(({ inning, text, ruleText }, index) => (
-                <View key={index} tabIndex={0}>
+                <Fragment key={index}>
                     {inning !== problems[index - 1]?.inning && <SectionHeader title={t('innings.inning', { inning })} />}
                     <ListRow
+                        accessible
                         leading={<Icon name="alert-circle-outline" color={colors.error} />}
                         title={text}
                         description={ruleText}
                     />
-                </View>
+                </Fragment>
             ))}
         </Sheet>
     );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { MAX_PLANNED_INNING_COUNT, TEAM_DEFAULTS, type RotationRules, type Team } from '../../domain/records';
@@ -8,33 +8,8 @@ import { useAdapters } from '../../services/adapters';
 import { updateTeam, useAppDispatch } from '../../state';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { Card, IconButton, SectionHeader, ToggleRow } from '../common';
-
-function PitcherLimitStepper({ limit, onChange }: { limit: number; onChange: (limit: number) => void }): ReactElement {
-    const { t } = useTranslation();
-    const { colors } = useAppTheme();
-    return (
-        <View style={styles.stepper}>
-            <View aria-live="polite" style={styles.limit}>
-                <Text variant="bodyLarge">{t('innings.rules.pitcherLimit', { count: limit })}</Text>
-            </View>
-            <IconButton
-                icon="minus-circle-outline"
-                color={colors.primary}
-                label={t('innings.rules.lowerLimit')}
-                disabled={limit === 1}
-                onPress={() => onChange(limit - 1)}
-            />
-            <IconButton
-                icon="plus-circle-outline"
-                color={colors.primary}
-                label={t('innings.rules.raiseLimit')}
-                disabled={limit === MAX_PLANNED_INNING_COUNT}
-                onPress={() => onChange(limit + 1)}
-            />
-        </View>
-    );
-}
+import { Card, SectionHeader, ToggleRow } from '../common';
+import { Stepper } from '../gameDay/Stepper';
 
 /** Saves each change to the team at once. */
 export function RuleSwitches({ team: { id, rotationRules: rules } }: { team: Team }): ReactElement {
@@ -81,8 +56,13 @@ export function RuleSwitches({ team: { id, rotationRules: rules } }: { team: Tea
                     }
                 />
                 {rules.maxPitcherInnings !== null && (
-                    <PitcherLimitStepper
-                        limit={rules.maxPitcherInnings}
+                    <Stepper
+                        label={t('innings.rules.pitcherLimit', { count: rules.maxPitcherInnings })}
+                        decrementLabel={t('innings.rules.lowerLimit')}
+                        incrementLabel={t('innings.rules.raiseLimit')}
+                        value={rules.maxPitcherInnings}
+                        min={1}
+                        max={MAX_PLANNED_INNING_COUNT}
                         onChange={(maxPitcherInnings) => updateRules({ maxPitcherInnings })}
                     />
                 )}
@@ -97,6 +77,4 @@ export function RuleSwitches({ team: { id, rotationRules: rules } }: { team: Tea
 const styles = StyleSheet.create({
     hint: { paddingVertical: SPACING.sm },
     lastCard: { marginBottom: SPACING.sm },
-    stepper: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-    limit: { flex: 1 },
 });

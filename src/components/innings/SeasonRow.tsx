@@ -80,16 +80,12 @@ export function SeasonRow({ player, totals, maxInningCount }: SeasonRowProps): R
                         <View key={category} style={styles.count}>
                             <View style={[styles.swatch, { backgroundColor: inningColors[category].bar }]} />
                             <Text
-                                maxFontSizeMultiplier={1}
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                                 style={[typefaces.caption, styles.shortName, { color: colors.onSurfaceVariant }]}
                             >
                                 {t(`innings.season.shortCategories.${category}`)}
                             </Text>
-                            <Numeral
-                                maxFontSizeMultiplier={1}
-                                size={15}
-                                color={totals[category] === 0 ? colors.onSurfaceVariant : colors.onSurface}
-                            >
+                            <Numeral size={15} color={totals[category] === 0 ? colors.onSurfaceVariant : colors.onSurface}>
                                 {totals[category]}
                             </Numeral>
                         </View>
@@ -105,9 +101,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         columnGap: SPACING.md,
-        paddingHorizontal: SPACING.lg,
-        paddingTop: SPACING.md,
-        paddingBottom: SPACING.xs,
+        paddingTop: SPACING.xs,
+        paddingBottom: SPACING.md,
     },
     entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     swatch: { width: 10, height: 10, borderRadius: 3 },

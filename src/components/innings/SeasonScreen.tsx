@@ -1,12 +1,49 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { countTotalInnings, EMPTY_TOTALS, getSeasonTotals, type InningTotals } from '../../domain/rotation/seasonTotals';
+import {
+    countTotalInnings,
+    EMPTY_TOTALS,
+    getSeasonTotals,
+    getSeasonYear,
+    listSeasonYears,
+    type InningTotals,
+} from '../../domain/rotation/seasonTotals';
 import { selectLineups, selectRoster, selectTeam, useAppSelector } from '../../state';
-import { Button, EmptyState, NotFoundScreen, Screen } from '../common';
+import { SPACING } from '../../styles/metrics';
+import { Button, Chip, ChipScroller, EmptyState, NotFoundScreen, Screen } from '../common';
 import { PlayerCardList } from './PlayerCardList';
 import { SeasonLegend, SeasonRow } from './SeasonRow';
+
+/** A calendar year, or every year. */
+type Period = number | 'all';
+
+interface PeriodPickerProps {
+    years: number[];
+    value: Period;
+    onChange: (period: Period) => void;
+}
+
+function PeriodPicker({ years, value, onChange }: PeriodPickerProps): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <View role="radiogroup" aria-label={t('innings.season.period')} style={styles.periods}>
+            <ChipScroller>
+                {[...years, 'all' as const].map((period) => (
+                    <Chip
+                        key={period}
+                        role="radio"
+                        label={period === 'all' ? t('innings.season.allYears') : t('innings.season.year', { year: period })}
+                        isSelected={period === value}
+                        onPress={() => onChange(period)}
+                    />
+                ))}
+            </ChipScroller>
+        </View>
+    );
+}
 
 export function SeasonScreen(): ReactElement {
     const { t } = useTranslation();
@@ -14,12 +51,19 @@ export function SeasonScreen(): ReactElement {
     const team = useAppSelector((state) => selectTeam(state, id));
     const roster = useAppSelector((state) => selectRoster(state, id));
     const lineups = useAppSelector(selectLineups);
-    const season = useMemo(() => getSeasonTotals(lineups.filter(({ teamId }) => teamId === id)), [lineups, id]);
+    const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
+    const { years, period, season } = useMemo(() => {
+        const teamLineups = lineups.filter(({ teamId }) => teamId === id);
+        const years = listSeasonYears(teamLineups);
+        const period = selectedPeriod ?? years.at(0) ?? 'all';
+        const season = getSeasonTotals(teamLineups.filter((lineup) => period === 'all' || getSeasonYear(lineup) === period));
+        return { years, period, season };
+    }, [lineups, id, selectedPeriod]);
 
     if (!team) {
         return <NotFoundScreen />;
     }
-    if (season.gameCount === 0 || roster.length === 0) {
+    if (years.length === 0 || roster.length === 0) {
         return (
             <Screen title={t('innings.season.title')} subtitle={team.name}>
                 <EmptyState icon="chart-bar" title={t('innings.season.emptyTitle')} message={t('innings.season.emptyMessage')}>
@@ -36,9 +80,10 @@ export function SeasonScreen(): ReactElement {
     });
     return (
         <Screen title={t('innings.season.title')} subtitle={`${team.name} · ${summary}`}>
-            <SeasonLegend />
+            {years.length > 1 && <PeriodPicker years={years} value={period} onChange={setSelectedPeriod} />}
             <PlayerCardList
                 players={roster}
+                header={<SeasonLegend />}
                 renderPlayer={(player) => (
                     <SeasonRow player={player} totals={getTotals(player.id)} maxInningCount={maxInningCount} />
                 )}
@@ -46,3 +91,7 @@ export function SeasonScreen(): ReactElement {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    periods: { paddingTop: SPACING.sm },
+});

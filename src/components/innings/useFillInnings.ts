@@ -23,7 +23,7 @@ interface Fill {
     start: () => void;
 }
 
-/** Runs the planner in batches and saves its plan as one edit. A change of `view` or an unmount abandons the search. */
+/** Runs the planner in batches and saves its plan as one edit. A change of `view` or an unmount cancels the search. */
 export function useFillInnings(view: PlanView, applyEdit: ApplyEdit): Fill {
     const { t } = useTranslation();
     const store = useAppStore();

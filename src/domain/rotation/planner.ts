@@ -27,7 +27,7 @@ export interface PlanRequest {
     rules: RotationRules;
     /** A batter who is not in `roster`, such as a guest, lists no positions and has none blocked. */
     roster: readonly Player[];
-    /** Bench innings in the team's other games, by player id. */
+    /** Bench innings in the team's other games of the season, by player id. */
     seasonBenchCounts: ReadonlyMap<string, number>;
     seed: number;
 }

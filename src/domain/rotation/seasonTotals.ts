@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import type { Game, Lineup } from '../records';
 import { convertToCell, getPositionGroup, type PositionGroup } from './inningGrid';
 
@@ -29,9 +31,24 @@ function getCategoriesByPlayerId(game: Game, inningIndex: number): Map<string, S
     return categories;
 }
 
+function hasCompletedInning(game: Game | null): game is Game {
+    return game !== null && game.completedInnings.length > 0;
+}
+
+/** A season is a calendar year: that of `gameDate`, or of `createdAt` for a lineup with no date. */
+export function getSeasonYear({ gameDate, createdAt }: Lineup): number {
+    return parseISO(gameDate ?? createdAt).getFullYear();
+}
+
+/** Returns the years in which `lineups` have a completed inning, latest first. */
+export function listSeasonYears(lineups: readonly Lineup[]): number[] {
+    const years = lineups.filter(({ game }) => hasCompletedInning(game)).map(getSeasonYear);
+    return [...new Set(years)].sort((first, second) => second - first);
+}
+
 /** Counts the completed innings of `lineups`; planned innings and the inning in progress do not count. */
 export function getSeasonTotals(lineups: readonly Lineup[]): SeasonTotals {
-    const games = lineups.flatMap(({ game }) => (game && game.completedInnings.length > 0 ? game : []));
+    const games = lineups.map(({ game }) => game).filter(hasCompletedInning);
     const totalsByPlayerId = new Map<string, InningTotals>();
     for (const game of games) {
         game.completedInnings.forEach((_, inningIndex) => {
@@ -46,9 +63,12 @@ export function getSeasonTotals(lineups: readonly Lineup[]): SeasonTotals {
     return { gameCount: games.length, inningCount, totalsByPlayerId };
 }
 
-/** Returns the bench innings by player id in the other games of `lineup`'s team. */
+/** Returns the bench innings by player id in the other games of `lineup`'s team and season. */
 export function getSeasonBenchCounts(lineups: readonly Lineup[], lineup: Lineup): Map<string, number> {
-    const { totalsByPlayerId } = getSeasonTotals(lineups.filter(({ id, teamId }) => teamId === lineup.teamId && id !== lineup.id));
+    const year = getSeasonYear(lineup);
+    const { totalsByPlayerId } = getSeasonTotals(
+        lineups.filter((other) => other.id !== lineup.id && other.teamId === lineup.teamId && getSeasonYear(other) === year)
+    );
     return new Map([...totalsByPlayerId].map(([playerId, { bench }]) => [playerId, bench]));
 }
 

@@ -87,7 +87,7 @@ describe('attendance', () => {
         await pressButton('Done');
         await openOrderView();
 
-        expect(screen.getByRole('button', { name: /^Batting 13 .*Ana Diaz/ })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: /^Batting 13th .*Ana Diaz/ })).toBeOnTheScreen();
     });
 
     it('marks an absent player present when the picker places that player', async () => {

@@ -135,7 +135,7 @@ describe('substitutions', () => {
         await pressButtons([/^Rin Sato/, 'Make a change', 'Substitution log']);
 
         expect(screen.getByRole('heading', { name: 'Inning 2' })).toBeOnTheScreen();
-        expect(screen.getByText('for #4 Mori · Batting 4 · Pinch runner')).toBeOnTheScreen();
+        expect(screen.getByText('for #4 Mori · Batting 4th · Pinch runner')).toBeOnTheScreen();
     });
 
     it('warns about a re-entry and lets the coach override it', async () => {

@@ -93,7 +93,7 @@ describe('Innings tab', () => {
         expect(getLineup(app).inningPlan).toEqual(firstPlan);
     });
 
-    it('abandons a fill when the coach leaves the tab', async () => {
+    it('cancels a fill when the coach leaves the tab', async () => {
         const app = await openInnings();
 
         fireEvent.press(screen.getByLabelText('Fill innings'));
@@ -102,7 +102,7 @@ describe('Innings tab', () => {
         expect(getLineup(app)).toEqual(unplannedLineup);
     });
 
-    it('names the rule, player and inning that an impossible rule set breaks', async () => {
+    it('names the rule, player and inning that an impossible rule set violates', async () => {
         await openInnings(unplannedLineup, buildPlanRequest({ blockedPositions: { 'player-3': ['LF', 'CF', 'RF'] } }).roster);
 
         await pressLabel('Fill innings');
@@ -131,7 +131,7 @@ describe('Innings tab', () => {
         expect(screen.getByLabelText('Pitcher, Blocked')).toBeDisabled();
     });
 
-    it('refills after an injury in inning 3 and leaves innings 1 and 2 alone', async () => {
+    it('refills after an injury in inning 3 and keeps innings 1 and 2', async () => {
         const thirdInning = applyEdits(plannedLineup, [startGame(), startNextInning(), startNextInning()], context);
         const shortstopIndex = getColumn(thirdInning, 3).indexOf('SS');
         const app = await openInnings(thirdInning);
@@ -172,6 +172,17 @@ describe('Innings tab', () => {
         await pressLabel('Close');
 
         expect(screen.getByLabelText('Noah Kim, inning 9: Not planned')).toBeOnTheScreen();
+    });
+
+    it('returns to the list of arrivals from a player who is opened there', async () => {
+        await openInnings();
+        await pressLabel(/^6 innings/);
+        await pressButton('Ken Ota');
+        await pressLabel('First inning here: 3');
+
+        await pressLabel('Close');
+
+        expect(screen.getByRole('button', { name: 'Ken Ota' })).toHaveTextContent(/From inning 3/);
     });
 
     it('shows a planned inning on the field', async () => {
@@ -219,8 +230,35 @@ describe('Fair-play rules', () => {
 });
 
 describe('Season totals', () => {
+    const playedLineup = applyEdits(unplannedLineup, [startGame(), startNextInning(), endGame()], context);
+
+    function renderTwoSeasons() {
+        const lineups = [
+            playedLineup,
+            ...['2026-05-01', '2026-05-08'].map((gameDate) => ({ ...playedLineup, id: gameDate, gameDate })),
+        ];
+        return renderApp({ path: '/team/team-1/season', records: { teams: [buildTeam()], players: [...roster], lineups } });
+    }
+
+    it('counts only the latest year at first', async () => {
+        await renderTwoSeasons();
+
+        expect(screen.getByLabelText(/^Max Weller: .*Outfield 2,/)).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['2026', 4],
+        ['All years', 6],
+    ])('counts the selected period: %s', async (period, expectedCount) => {
+        await renderTwoSeasons();
+
+        await pressControl('radio', period);
+
+        expect(screen.getByLabelText(new RegExp(`^Max Weller: .*Outfield ${expectedCount},`))).toBeOnTheScreen();
+    });
+
     it('shows the innings that each player has played', async () => {
-        await renderPath('/team/team-1/season', applyEdits(unplannedLineup, [startGame(), startNextInning(), endGame()], context));
+        await renderPath('/team/team-1/season', playedLineup);
 
         expect(screen.getByLabelText('Max Weller: Pitcher 0, Catcher 0, Infield 0, Outfield 2, Bench 0')).toBeOnTheScreen();
     });
