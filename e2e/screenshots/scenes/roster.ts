@@ -90,6 +90,11 @@ export const scenes: Scene[] = [
     createScene('review-new-team', [openFileReview, (context) => pressButton(context, context.t('rosterImport.review.team'))], {
         getRecords: () => NO_RECORDS,
     }),
+    createScene('review-team', [openFileReview, (context) => pressButton(context, context.t('rosterImport.review.team'))]),
+    createScene('review-name-order', [
+        ({ page, t }) => page.getByLabel(t('rosterImport.sources.pasteLabel')).fill('Ota,Ken,7,SS\nReyes,Ava,15,LF/rover'),
+        (context) => pressButton(context, context.t('rosterImport.sources.review')),
+    ]),
     createScene('review-columns', [
         openFileReview,
         (context) => pressButton(context, context.t('rosterImport.columns.title')),

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { createPlayerIndex, filterPlayers } from '../../domain/players';
 import { selectPlayers, selectTags, selectTeams, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { Button, Chip, ChipScroller, EmptyState, Fab, HeaderButton, Screen } from '../common';
-import { toggleItem } from '../forms';
-import { TeamFilterChips } from '../teams/TeamFilterChips';
+import { Button, EmptyState, Fab, HeaderButton, Screen } from '../common';
 import { useTeamFilter } from '../teams/useTeamFilter';
+import { PlayerFilterChips } from './PlayerFilterChips';
 import { PlayerList } from './PlayerList';
 import { SearchField } from './SearchField';
 
@@ -23,7 +22,7 @@ export function PlayersScreen(): ReactElement {
     const [selectedTagIds, setSelectedTagIds] = useState<string[]>([]);
 
     // A selected tag can be deleted on another screen.
-    const tagIds = selectedTagIds.filter((tagId) => tags.some(({ id }) => id === tagId));
+    const tagIds = useMemo(() => selectedTagIds.filter((tagId) => tags.some(({ id }) => id === tagId)), [selectedTagIds, tags]);
     const filter = { query, teamId: team?.id ?? null, tagIds };
     const index = useMemo(() => createPlayerIndex(players), [players]);
     const matchingPlayers = filterPlayers(index, filter);
@@ -51,6 +50,7 @@ export function PlayersScreen(): ReactElement {
             return (
                 <EmptyState icon="account-search-outline" title={t('players.noMatch.title')} message={t('players.noMatch.message')}>
                     <Button variant="outlined" label={t('players.noMatch.action')} onPress={clearFilter} />
+                    <Button variant="text" icon="plus" label={t('players.add')} onPress={openNewPlayer} />
                 </EmptyState>
             );
         }
@@ -74,18 +74,14 @@ export function PlayersScreen(): ReactElement {
             {players.length > 0 && (
                 <View style={styles.filters}>
                     <SearchField value={query} onChange={setQuery} />
-                    <ChipScroller>
-                        {teams.length > 1 && <TeamFilterChips teams={teams} teamId={filter.teamId} onChange={setTeamId} />}
-                        {tags.map(({ id, name, color }) => (
-                            <Chip
-                                key={id}
-                                label={name}
-                                tagColor={color}
-                                isSelected={tagIds.includes(id)}
-                                onPress={() => setSelectedTagIds(toggleItem(tagIds, id))}
-                            />
-                        ))}
-                    </ChipScroller>
+                    <PlayerFilterChips
+                        teams={teams}
+                        tags={tags}
+                        teamId={filter.teamId}
+                        tagIds={tagIds}
+                        onChangeTeam={setTeamId}
+                        onChangeTags={setSelectedTagIds}
+                    />
                 </View>
             )}
             {renderResults()}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { selectTags, useAppSelector } from '../../state';
 import { Chip, ChipGroup } from '../common';
-import { FormSection, toggleItem } from '../forms';
+import { FormSection } from '../forms';
+import { TagChips } from '../teams/TagChips';
 import { TagSheet } from '../teams/TagSheet';
 
 interface TagsFieldProps {
@@ -18,15 +19,7 @@ export function TagsField({ tagIds, onChange }: TagsFieldProps): ReactElement {
     return (
         <FormSection title={t('teams.tags.title')}>
             <ChipGroup>
-                {tags.map(({ id, name, color }) => (
-                    <Chip
-                        key={id}
-                        label={name}
-                        tagColor={color}
-                        isSelected={tagIds.includes(id)}
-                        onPress={() => onChange(toggleItem(tagIds, id))}
-                    />
-                ))}
+                <TagChips tags={tags} tagIds={tagIds} onChange={onChange} />
                 <Chip icon="plus" label={t('teams.tags.new')} onPress={() => setIsCreating(true)} />
             </ChipGroup>
             {isCreating && <TagSheet onCreated={({ id }) => onChange([...tagIds, id])} onDismiss={() => setIsCreating(false)} />}

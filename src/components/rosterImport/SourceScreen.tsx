@@ -15,15 +15,13 @@ interface SourceScreenProps {
     onRead: (source: RosterSource) => void;
 }
 
-function SourceRow({
-    source,
-    icon,
-    onPress,
-}: {
+interface SourceRowProps {
     source: 'file' | 'camera' | 'library';
     icon: IconName;
     onPress: () => void;
-}): ReactElement {
+}
+
+function SourceRow({ source, icon, onPress }: SourceRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Team } from '../../domain/records';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { moveAllPlayers, selectRoster, selectTeams, useAppDispatch, useAppSelector } from '../../state';
+import { moveAllPlayers, selectRoster, selectTeams, updatePlayer, useAppDispatch, useAppSelector } from '../../state';
 import { FormSheet } from '../forms';
 import { createTeamChoice, resolveTeamId, teamChoiceSchema, TeamField } from './TeamField';
 
@@ -20,8 +20,13 @@ export function MovePlayersSheet({ sourceTeam, onMoved, onDismiss }: MovePlayers
     const dispatch = useAppDispatch();
     const showSnackbar = useSnackbar();
     const otherTeams = useAppSelector(selectTeams).filter(({ id }) => id !== sourceTeam.id);
-    const players = t('common.playerCount', { count: useAppSelector((state) => selectRoster(state, sourceTeam.id).length) });
+    const roster = useAppSelector((state) => selectRoster(state, sourceTeam.id));
+    const players = t('common.playerCount', { count: roster.length });
     const form = useForm({ resolver: zodResolver(teamChoiceSchema), defaultValues: createTeamChoice(otherTeams[0]) });
+
+    function undoMove(): void {
+        roster.forEach(({ id }) => dispatch(updatePlayer(id, { teamId: sourceTeam.id })));
+    }
 
     const movePlayers = form.handleSubmit((choice) => {
         const targetTeamId = dispatch(resolveTeamId(choice));
@@ -30,14 +35,16 @@ export function MovePlayersSheet({ sourceTeam, onMoved, onDismiss }: MovePlayers
             return;
         }
         dispatch(moveAllPlayers(sourceTeam.id, targetTeamId));
-        showSnackbar(t('teams.move.done', { players, team: choice.teamName }));
+        // `onMoved` goes on to delete `sourceTeam`, which leaves no team to move back to.
+        const undoAction = onMoved ? undefined : { label: t('common.undo'), onPress: undoMove };
+        showSnackbar(t('teams.move.done', { players, team: choice.teamName }), undoAction);
         onDismiss();
         onMoved?.();
     });
 
     return (
         <FormSheet
-            title={t('teams.menu.move')}
+            title={t('teams.move.title')}
             subtitle={t('teams.move.subtitle', { team: sourceTeam.name, players })}
             submitLabel={t('teams.move.action')}
             isDirty={form.formState.isDirty}

@@ -28,6 +28,11 @@ export function TeamMenu({ team: { id, name }, onMovePlayers, onDelete, onDismis
                     label: t('players.add'),
                     onPress: () => router.navigate(`/player/new?teamId=${id}`),
                 },
+                {
+                    icon: 'file-import-outline',
+                    label: t('players.bulkImport'),
+                    onPress: () => router.navigate(`/players/import?teamId=${id}`),
+                },
                 { icon: 'scale-balance', label: t('teams.menu.rules'), onPress: () => router.navigate(`/team/${id}/rules`) },
                 { icon: 'chart-bar', label: t('teams.menu.season'), onPress: () => router.navigate(`/team/${id}/season`) },
                 {

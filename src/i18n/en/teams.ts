@@ -30,6 +30,7 @@ export const teams = {
         captain: 'Captain',
     },
     move: {
+        title: 'Move all players',
         subtitle: '{{team}} · {{players}}',
         action: 'Move players',
         sameTeam: 'The players are already on this team',

@@ -32,6 +32,7 @@ export const teams: typeof english = {
         captain: '主将',
     },
     move: {
+        title: '全選手を移動',
         subtitle: '{{team}}の{{players}}',
         action: '選手を移動',
         sameTeam: '移動元と同じチームです',

@@ -53,6 +53,15 @@ describe('the player list', () => {
         expect(getListedNames()).toEqual(['Ken Ota', 'José Peña']);
     });
 
+    it('offers to add a player whom the search does not find', async () => {
+        const app = await renderApp({ records, path: '/players' });
+
+        await typeText('Search name or number', 'mia');
+        await pressButton('Add player');
+
+        expect(app.getPathname()).toBe('/player/new');
+    });
+
     it('drops the filter of a tag that is deleted', async () => {
         await renderApp({ records, path: '/players' });
         await pressControl('checkbox', 'Pitchers');

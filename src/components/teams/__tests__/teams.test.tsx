@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLineup, buildRoster, buildTag, buildTeam } from '../../../../test/builders';
+import { buildLineup, buildPlayer, buildRoster, buildTag, buildTeam } from '../../../../test/builders';
 import { pressButton, pressControl, typeText } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { selectLineups, selectRoster, selectTags, selectTeam, selectTeams } from '../../../state';
@@ -63,6 +63,27 @@ describe('teams', () => {
 
         expect(selectTeams(app.getState())).toMatchObject([{ name: 'Dockers' }]);
         expect(selectRoster(app.getState(), 'team-2')).toHaveLength(2);
+    });
+
+    it('undoes a move without taking the other team’s own players', async () => {
+        const players = [...records.players, buildPlayer({ id: 'docker', teamId: 'team-2' })];
+        const app = await chooseHawksAction('Move all players to…', { ...records, players });
+
+        await pressButton('Move players');
+        await pressButton('Undo');
+
+        expect(selectRoster(app.getState(), 'team-1')).toHaveLength(2);
+        expect(selectRoster(app.getState(), 'team-2')).toMatchObject([{ id: 'docker' }]);
+    });
+
+    it('imports a roster to the team whose menu is open', async () => {
+        const app = await chooseHawksAction('Bulk import');
+
+        await typeText('Roster text', 'Ava Reyes,15');
+        await pressButton('Review players');
+        await pressButton('Import 1 player');
+
+        expect(selectRoster(app.getState(), 'team-1')).toContainEqual(expect.objectContaining({ name: 'Ava Reyes' }));
     });
 
     it('moves the players of the only team to a new team', async () => {
