@@ -29,8 +29,11 @@ interface ReviewTableRowProps extends RowStatus {
 }
 
 function formatDetails({ player: { nameReading, bats, throws, tagNames } }: ReviewRow, t: TFunction): string {
-    const hands = [bats && t(`common.bats.${bats}`), throws && t(`rosterImport.details.throws.${throws}`)];
-    return [nameReading, ...hands, ...tagNames].filter(Boolean).join(' · ');
+    const hands = t('rosterImport.details.hands', {
+        bats: bats ? t(`common.bats.${bats}`) : '',
+        throws: throws ? t(`rosterImport.details.throws.${throws}`) : '',
+    });
+    return [nameReading, hands.trim(), ...tagNames].filter(Boolean).join(' · ');
 }
 
 /** Holds no state, because the list recycles it for other rows. */

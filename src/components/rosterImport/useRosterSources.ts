@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { preloadDetector } from '../../domain/roster/decodeText';
 import { parseRosterLines, parseRosterText } from '../../domain/roster/parseRoster';
-import type * as FileParser from '../../domain/roster/parseRosterFile';
+import { parseRosterFile } from '../../domain/roster/parseRosterFile';
 import { buildRecognizedRows } from '../../domain/roster/recognizedRows';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT, type RosterError, type RosterResult, type RosterTable } from '../../domain/roster/types';
 import { useAdapters } from '../../services/adapters';
@@ -32,13 +33,6 @@ function getOutcome(result: RosterResult, origin: Omit<RosterSource, 'table'> = 
     return 'error' in result ? result.error : { table: result.table, ...origin };
 }
 
-async function loadFileParser(): Promise<typeof FileParser> {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers 1 MB of jschardet; Jest cannot run import().
-    const fileParser: typeof FileParser = require('../../domain/roster/parseRosterFile');
-    fileParser.preloadDetector();
-    return fileParser;
-}
-
 /** Reads a roster from a file, a photo or text, and calls `onRead` if it fits beside `existingRowCount` rows. */
 export function useRosterSources(onRead: (source: RosterSource) => void, existingRowCount = 0): RosterSources {
     const { filePicker, camera, textRecognizer } = useAdapters();
@@ -66,8 +60,7 @@ export function useRosterSources(onRead: (source: RosterSource) => void, existin
     }
 
     async function readFile(): Promise<Outcome> {
-        // The picker is native, so it stays responsive while the parser's loading blocks the JavaScript thread.
-        const [file, { parseRosterFile }] = await Promise.all([filePicker.pickFile(), loadFileParser()]);
+        const [file] = await Promise.all([filePicker.pickFile(), preloadDetector()]);
         if (!file || file.byteCount > MAX_FILE_BYTES) {
             return file && 'tooLarge';
         }

@@ -1,8 +1,5 @@
 import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
-import { chardet } from 'jschardet';
-
-// jschardet tests each candidate encoding with the global decoder, and Expo's supports only UTF-8.
-Object.assign(globalThis, { TextDecoder });
+import type { chardet } from 'jschardet';
 
 /** WHATWG decoder labels by jschardet's canonical encoding name. */
 const DECODER_LABELS: Record<string, string> = {
@@ -22,12 +19,22 @@ const DETECTION_OPTIONS = {
     maxBytes: Number.MAX_SAFE_INTEGER,
 };
 
-export function decodeText(bytes: Uint8Array): string {
-    // `encoding` is null for a text that starts like a binary format, as "OTTO" does.
-    return legacyHookDecode(bytes, DECODER_LABELS[chardet.detect(bytes, DETECTION_OPTIONS).encoding ?? 'utf-8']);
+function loadDetector(): typeof chardet {
+    // jschardet tests each candidate encoding with the global decoder, and Expo's supports only UTF-8.
+    Object.assign(globalThis, { TextDecoder });
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers 1 MB of code until a file is opened.
+    return require('jschardet').chardet;
 }
 
-/** jschardet inflates 23 MB of models at its first non-empty input, which blocks for seconds without a JIT. */
-export function preloadDetector(): void {
+export function decodeText(bytes: Uint8Array): string {
+    // `encoding` is null for a text that starts like a binary format, as "OTTO" does.
+    return legacyHookDecode(bytes, DECODER_LABELS[loadDetector().detect(bytes, DETECTION_OPTIONS).encoding ?? 'utf-8']);
+}
+
+/**
+ * jschardet inflates 23 MB of models at its first non-empty input, which blocks for seconds without a JIT. Call this once the
+ * system's file picker is opening: the picker is native, so it stays responsive meanwhile.
+ */
+export async function preloadDetector(): Promise<void> {
     decodeText(Uint8Array.of(0x20));
 }

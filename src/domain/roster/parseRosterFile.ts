@@ -4,8 +4,6 @@ import { decodeText } from './decodeText';
 import { parseRosterText } from './parseRoster';
 import { MAX_FILE_BYTES, type RosterError, type RosterResult } from './types';
 
-export { preloadDetector } from './decodeText';
-
 const SIGNATURE_BYTE_COUNT = 64;
 const ERRORS_BY_EXTENSION: [RosterError, string[]][] = [
     ['spreadsheet', ['xlsx', 'xls']],

@@ -98,7 +98,8 @@ export const rosterImport = {
     },
     details: {
         title: 'Row {{row}}',
-        tagsPlaceholder: 'Captain, Rookie',
+        tagsPlaceholder: 'e.g. Captain, Rookie',
+        hands: '{{bats}} {{throws}}',
         throws: { R: 'Throws R', L: 'Throws L' },
     },
     columns: {

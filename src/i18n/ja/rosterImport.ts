@@ -108,7 +108,8 @@ export const rosterImport: typeof english = {
     },
     details: {
         title: '{{row}}行目',
-        tagsPlaceholder: '主将、6年',
+        tagsPlaceholder: '例：主将、6年',
+        hands: '{{throws}}{{bats}}',
         throws: { R: '右投', L: '左投' },
     },
     columns: {

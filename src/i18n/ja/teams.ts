@@ -39,7 +39,7 @@ export const teams: typeof english = {
         done: '{{players}}を{{team}}に移動しました',
     },
     delete: {
-        blockedTitle: '{{team}}には選手が{{players}}います',
+        blockedTitle: '{{team}}には{{players}}の選手がいます',
         blockedMessage: 'チームを削除するには、先に選手を別のチームへ移動してください。',
         title: '{{team}}を削除しますか？',
         message: 'このチームには選手もオーダーもありません。',
