@@ -22,19 +22,19 @@ export const common: typeof english = {
     tabs: { lineups: 'オーダー', players: '選手', settings: '設定' },
     discard: {
         title: '変更を破棄しますか？',
-        message: '入力した内容はまだ保存されていません。',
+        message: '入力内容は保存されていません。',
         confirm: '破棄',
         cancel: '編集を続ける',
     },
     notFound: {
         title: '見つかりません',
-        message: 'このページは削除されたか、リンクが正しくありません。',
+        message: '削除されたか、リンクが違います。',
         action: 'オーダー一覧へ',
     },
-    crash: { title: '問題が発生しました', message: 'チームとオーダーはこの端末に保存されています。' },
+    crash: { title: '問題が発生しました', message: 'チームとオーダーは端末に残っています。' },
     storage: {
         loadFailedTitle: 'データを開けませんでした',
-        loadFailedMessage: 'データは変更も削除もされていません。再試行するか、アプリを起動し直してください。',
+        loadFailedMessage: 'データは変更も削除もされていません。再試行するか、起動し直してください。',
         writeFailed: '未保存です。アプリを閉じずに容量を空けてください',
         unreadable_one: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',
         unreadable_other: '{{count}}件のデータを開けませんでした。データはそのまま残しています。',

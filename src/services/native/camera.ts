@@ -7,7 +7,7 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
     mediaTypes: 'images',
     // On iOS the crop step forces a square.
     allowsEditing: Platform.OS === 'android',
-    // Below 1, iOS writes an upright copy, so the recognized frames match the picture.
+    // Below 1, iOS writes an upright copy of a camera photo. A library photo keeps its rotation, which the row builder deskews.
     quality: 0.9,
 };
 
