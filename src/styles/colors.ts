@@ -35,6 +35,9 @@ export const LIGHT_COLORS = {
     inversePrimary: '#F5A623',
     /** Amber is never text on white, so the batting order is navy in the light theme. */
     orderText: '#173B63',
+    /** The selected segment is lighter than its track in both themes. */
+    selectedSegment: '#FFFFFF',
+    onSelectedSegment: '#111C2B',
     warning: '#7C3D0A',
     warningContainer: '#FEF3C7',
     error: '#B3261E',
@@ -63,6 +66,8 @@ export const DARK_COLORS: Palette = {
     inverseOnSurface: '#111C2B',
     inversePrimary: '#173B63',
     orderText: '#F5A623',
+    selectedSegment: '#A9C8EE',
+    onSelectedSegment: '#0B1F3A',
     warning: '#FCD98A',
     warningContainer: '#3D2E0B',
     error: '#FFB4AB',

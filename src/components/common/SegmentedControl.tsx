@@ -29,10 +29,10 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
                         onPress={() => onChange(option.value)}
                         style={styles.segment}
                     >
-                        <View collapsable={false} style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
+                        <View collapsable={false} style={[styles.thumb, isSelected && { backgroundColor: colors.selectedSegment }]}>
                             <CompactText
                                 variant="titleSmall"
-                                style={{ color: isSelected ? colors.onSurface : colors.onSurfaceVariant }}
+                                style={{ color: isSelected ? colors.onSelectedSegment : colors.onSurfaceVariant }}
                             >
                                 {option.label}
                             </CompactText>
