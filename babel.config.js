@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+    presets: ['babel-preset-expo'],
+    // Without Paper's plugin, start-up evaluates every component of the library.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and fails if either contains development or test code.
+// Exports the iOS and Android bundles, and fails if either contains development code, test code or the whole of Paper.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -7,6 +7,7 @@ import { createTemporaryDirectory, runExpo } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|benchmarks)\/|^\/(app|src)\/.*(\/__tests__\/|\.test\.tsx?$)/;
+const PAPER_INDEX_PATTERN = /\/react-native-paper\/(src|lib\/module)\/index\./;
 // The Hermes compiler's only Linux build is for x64.
 const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
@@ -32,5 +33,9 @@ for (const platform of PLATFORMS) {
 
     const developmentPaths = sourcePaths.filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath));
     assert(developmentPaths.length === 0, `The ${platform} bundle contains development files: ${developmentPaths.join(', ')}`);
+    assert(
+        !sourcePaths.some((sourcePath) => PAPER_INDEX_PATTERN.test(sourcePath)),
+        `The ${platform} bundle contains all of react-native-paper, because its Babel plugin has no mapping for an imported name.`
+    );
     console.log(`${platform}: ${sourcePaths.length} modules, no development files`);
 }

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Language } from '../domain/records';
 import {
@@ -65,15 +65,17 @@ function createColors(palette: Palette): AppTheme['colors'] {
         surfaceVariant: palette.outlineVariant,
         onError: palette.errorContainer,
         onErrorContainer: palette.error,
-        shadow: MD3LightTheme.colors.shadow,
-        scrim: MD3LightTheme.colors.scrim,
+        shadow: DefaultTheme.colors.shadow,
+        scrim: DefaultTheme.colors.scrim,
         elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
     };
 }
 
 export function createTheme(isDark: boolean, language: Language): AppTheme {
     return {
-        ...(isDark ? MD3DarkTheme : MD3LightTheme),
+        // Paper's Babel plugin has no mapping for `MD3LightTheme` or `MD3DarkTheme`, so either would load the whole library.
+        ...DefaultTheme,
+        dark: isDark,
         colors: createColors(isDark ? DARK_COLORS : LIGHT_COLORS),
         fieldColors: isDark ? DARK_FIELD_COLORS : LIGHT_FIELD_COLORS,
         fonts: createFonts(language),
