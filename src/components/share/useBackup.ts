@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { MAX_BACKUP_BYTES, serializeBackup, type SharePayload } from '../../domain/share';
-import { parseBackup } from '../../domain/share/parseBackup';
+import type * as BackupParser from '../../domain/share/parseBackup';
 import { formatIsoDate } from '../../i18n/dates';
 import { useAdapters } from '../../services/adapters';
 import type { PickedFile } from '../../services/deviceTypes';
@@ -21,7 +21,17 @@ interface Backup {
     setState: (state: BackupState) => void;
 }
 
-async function readBackup({ name: fileName, byteCount, readBytes }: PickedFile): Promise<BackupState> {
+async function loadBackupParser(): Promise<typeof BackupParser> {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers 1 MB of jschardet; Jest cannot run import().
+    const backupParser: typeof BackupParser = require('../../domain/share/parseBackup');
+    backupParser.preloadDetector();
+    return backupParser;
+}
+
+async function readBackup(
+    { name: fileName, byteCount, readBytes }: PickedFile,
+    { parseBackup }: typeof BackupParser
+): Promise<BackupState> {
     if (byteCount > MAX_BACKUP_BYTES) {
         return { status: 'openFailed', fileName, kind: 'fileTooLarge' };
     }
@@ -55,13 +65,14 @@ export function useBackup(): Backup {
     async function openBackup(): Promise<void> {
         setState({ status: 'picking' });
         try {
-            const file = await filePicker.pickFile();
+            // The parser loads while the user browses in the native picker, which a busy JavaScript thread does not block.
+            const [file, backupParser] = await Promise.all([filePicker.pickFile(), loadBackupParser()]);
             if (file === null) {
                 setState({ status: 'idle' });
                 return;
             }
             setState({ status: 'reading', fileName: file.name });
-            setState(await readBackup(file));
+            setState(await readBackup(file, backupParser));
         } catch {
             setState({ status: 'openFailed', kind: 'readFailed' });
         }

@@ -131,7 +131,7 @@ export const share = {
         damaged: {
             title: 'This data is damaged',
             message:
-                'Part of it is missing or does not make sense, so nothing was imported. Export or save it again on the other device.',
+                'It was cut short or changed outside Nineup, so nothing was imported. Export or save it again on the other device.',
         },
         unrecognized: {
             title: 'Not a Nineup backup',
