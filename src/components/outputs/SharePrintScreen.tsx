@@ -1,6 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -13,9 +13,10 @@ import { LABEL_STYLES, useLabelStyle } from '../../hooks/useLabelStyle';
 import { useLanguage } from '../../hooks/useLanguage';
 import { selectLineup, selectRoster, selectTeam, useAppSelector } from '../../state';
 import { COMPACT_FONT_SCALE, SPACING } from '../../styles/metrics';
-import { BottomBar, Button, NotFoundScreen, Screen, SegmentedControl, type IconName } from '../common';
+import { Button, NotFoundScreen, SegmentedControl, type IconName } from '../common';
 import { DocumentPicker } from './DocumentPicker';
 import { FilePreview } from './FilePreview';
+import { SharePrintLayout } from './SharePrintLayout';
 import { TextPreview } from './TextPreview';
 import { useIncompleteWarning } from './useIncompleteWarning';
 import { FORMAT_ACTIONS, useOutputActions, type OutputAction } from './useOutputActions';
@@ -28,13 +29,13 @@ const ACTION_ICONS: Record<OutputAction, IconName> = {
     copy: 'content-copy',
 };
 
-function OptionRow({ label, children }: { label: string; children: ReactElement }): ReactElement {
+function OptionRow<Value extends string>(props: ComponentProps<typeof SegmentedControl<Value>>): ReactElement {
     return (
         <View style={styles.optionRow}>
             <Text aria-hidden variant="labelMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.optionLabel}>
-                {label}
+                {props.label}
             </Text>
-            <View style={styles.optionControl}>{children}</View>
+            <SegmentedControl {...props} style={styles.fill} />
         </View>
     );
 }
@@ -62,55 +63,56 @@ function SharePrintSheet({ lineup, team }: { lineup: Lineup; team: Team }): Reac
     const variantIds = DOCUMENT_OUTPUT_IDS[documentId];
 
     return (
-        <Screen title={t('outputs.title')} subtitle={lineup.title} leading="close">
-            {/* The preview must not change while it is being captured. */}
-            <View style={[styles.body, isPending && styles.inert]}>
+        <SharePrintLayout
+            title={t('outputs.title')}
+            subtitle={lineup.title}
+            // The preview must not change while it is being captured.
+            isInert={isPending}
+            picker={
                 <DocumentPicker
                     documentIds={getDocumentIds(lineup, language)}
                     value={documentId}
                     onChange={(id) => setSelection({ documentId: id, outputId: DOCUMENT_OUTPUT_IDS[id][0] })}
                 />
-                {output.format === 'text' ? (
+            }
+            preview={
+                output.format === 'text' ? (
                     <TextPreview text={output.text} />
                 ) : (
                     <FilePreview output={output} documentName={t(`outputs.documents.${documentId}`)} canvasRef={canvasRef} />
-                )}
-                <View style={styles.options}>
+                )
+            }
+            options={
+                <>
                     {variantIds.length !== 1 && (
-                        <OptionRow label={t('outputs.variantsLabel')}>
-                            <SegmentedControl<OutputId>
-                                label={t('outputs.variantsLabel')}
-                                options={variantIds.map((value) => ({ value, label: t(`outputs.variants.${value}`) }))}
-                                value={outputId}
-                                onChange={(id) => setSelection({ documentId, outputId: id })}
-                            />
-                        </OptionRow>
-                    )}
-                    <OptionRow label={t('outputs.labelStylesLabel')}>
-                        <SegmentedControl
-                            label={t('outputs.labelStylesLabel')}
-                            options={LABEL_STYLES[language].map((value) => ({ value, label: t(`settings.labelStyles.${value}`) }))}
-                            value={labelStyle}
-                            onChange={setLabelStyle}
+                        <OptionRow<OutputId>
+                            label={t('outputs.variantsLabel')}
+                            options={variantIds.map((value) => ({ value, label: t(`outputs.variants.${value}`) }))}
+                            value={outputId}
+                            onChange={(id) => setSelection({ documentId, outputId: id })}
                         />
-                    </OptionRow>
-                </View>
-            </View>
-            <BottomBar>
-                {actions.map((action, index) => (
-                    <Button
-                        key={action}
-                        variant={index === actions.length - 1 ? 'accent' : 'outlined'}
-                        icon={ACTION_ICONS[action]}
-                        label={t(`outputs.actions.${action}`)}
-                        disabled={isPending}
-                        isLoading={action === pendingAction}
-                        onPress={() => void runAction(action)}
-                        style={styles.action}
+                    )}
+                    <OptionRow
+                        label={t('outputs.labelStylesLabel')}
+                        options={LABEL_STYLES[language].map((value) => ({ value, label: t(`settings.labelStyles.${value}`) }))}
+                        value={labelStyle}
+                        onChange={setLabelStyle}
                     />
-                ))}
-            </BottomBar>
-        </Screen>
+                </>
+            }
+            actions={actions.map((action, index) => (
+                <Button
+                    key={action}
+                    variant={index === actions.length - 1 ? 'accent' : 'outlined'}
+                    icon={ACTION_ICONS[action]}
+                    label={t(`outputs.actions.${action}`)}
+                    disabled={isPending}
+                    isLoading={action === pendingAction}
+                    onPress={() => void runAction(action)}
+                    style={styles.fill}
+                />
+            ))}
+        />
     );
 }
 
@@ -122,11 +124,7 @@ export function SharePrintScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    body: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-    inert: { pointerEvents: 'none' },
-    options: { gap: SPACING.sm },
     optionRow: { flexDirection: 'row', alignItems: 'center' },
     optionLabel: { minWidth: 72, paddingRight: SPACING.sm },
-    optionControl: { flex: 1 },
-    action: { flex: 1 },
+    fill: { flex: 1 },
 });
