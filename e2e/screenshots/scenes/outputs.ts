@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { DocumentId } from '../../../src/documents/outputs';
+import type { outputs } from '../../../src/i18n/en/outputs';
 import type { Scene, SceneContext } from '../scene';
 
 function chooseOption(page: Page, name: string): Promise<void> {
@@ -9,6 +10,15 @@ function chooseOption(page: Page, name: string): Promise<void> {
 
 function chooseDocument({ page, t }: SceneContext, documentId: DocumentId): Promise<void> {
     return chooseOption(page, t(`outputs.documents.${documentId}`));
+}
+
+async function chooseVariant(
+    context: SceneContext,
+    documentId: DocumentId,
+    variantId: keyof typeof outputs.variants
+): Promise<void> {
+    await chooseDocument(context, documentId);
+    await chooseOption(context.page, context.t(`outputs.variants.${variantId}`));
 }
 
 function pressButton(page: Page, name: string): Promise<void> {
@@ -22,10 +32,12 @@ export const scenes: Scene[] = [
     {
         name: 'outputs-member-sheet-copies',
         path: '/lineup/full/share',
-        act: async (context) => {
-            await chooseDocument(context, 'memberSheet');
-            await chooseOption(context.page, context.t('outputs.variants.memberSheetCopiesPdf'));
-        },
+        act: (context) => chooseVariant(context, 'memberSheet', 'memberSheetCopiesPdf'),
+    },
+    {
+        name: 'outputs-member-sheet-image',
+        path: '/lineup/full/share',
+        act: (context) => chooseVariant(context, 'memberSheet', 'memberSheetImage'),
     },
     { name: 'outputs-lineup-sheet', path: '/lineup/full/share', act: (context) => chooseDocument(context, 'lineupSheet') },
     { name: 'outputs-dugout-chart', path: '/lineup/everyone/share', act: (context) => chooseDocument(context, 'dugoutChart') },
@@ -34,6 +46,12 @@ export const scenes: Scene[] = [
         path: '/lineup/full/share',
         language: 'ja',
         act: (context) => chooseDocument(context, 'scoresheet'),
+    },
+    {
+        name: 'outputs-blank-scoresheet',
+        path: '/lineup/full/share',
+        language: 'ja',
+        act: (context) => chooseVariant(context, 'scoresheet', 'blankScoresheetPdf'),
     },
     { name: 'outputs-text', path: '/lineup/dh/share', act: (context) => chooseDocument(context, 'text') },
     {

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { createSampleRecords, type SampleRecords } from '../../../dev/sampleData';
+import type { FailureKind } from '../../../src/components/share/failures';
 import { FORMAT_VERSION, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../../src/domain/records';
 import { createEnvelope, createExportPayload, MAX_BACKUP_BYTES } from '../../../src/domain/share';
 import { NO_RECORDS, type Scene, type SceneContext } from '../scene';
@@ -47,6 +48,10 @@ function tapControl(role: 'button' | 'radio', getName: (context: SceneContext) =
 
 function waitForText(getText: (context: SceneContext) => string): Step {
     return (context) => context.page.getByText(getText(context)).first().waitFor();
+}
+
+function waitForFailure(kind: FailureKind): Step {
+    return waitForText(({ t }) => t(`share.failures.${kind}.title`));
 }
 
 function typeCode(digits: string): Step {
@@ -206,8 +211,45 @@ const backupScenes: Scene[] = [
             waitForPreview
         ),
     },
-    { name: 'backup-unrecognized', path: '/backup', act: chooseFile(() => 'Name,Number') },
-    { name: 'backup-too-large', path: '/backup', act: chooseFile(() => ' '.repeat(MAX_BACKUP_BYTES + 1)) },
+    {
+        name: 'backup-preview',
+        path: '/backup',
+        getRecords: () => NO_RECORDS,
+        act: runSteps(
+            chooseFile(({ language }) => JSON.stringify(createEnvelope(createSampleRecords(language)))),
+            waitForPreview
+        ),
+    },
+    {
+        name: 'backup-save-failed',
+        path: '/backup',
+        prepare: ({ page }) => page.addInitScript('URL.createObjectURL = () => { throw new Error("The storage is full"); }'),
+        act: tapControl('button', ({ t }) => t('share.backup.save')),
+    },
+    {
+        name: 'backup-damaged',
+        path: '/backup',
+        act: runSteps(
+            chooseFile(() => '{"schemaVersion":1,'),
+            waitForFailure('damaged')
+        ),
+    },
+    {
+        name: 'backup-unrecognized',
+        path: '/backup',
+        act: runSteps(
+            chooseFile(() => 'Name,Number'),
+            waitForFailure('unrecognized')
+        ),
+    },
+    {
+        name: 'backup-too-large',
+        path: '/backup',
+        act: runSteps(
+            chooseFile(() => ' '.repeat(MAX_BACKUP_BYTES + 1)),
+            waitForFailure('fileTooLarge')
+        ),
+    },
 ];
 
 export const scenes: Scene[] = [...exportScenes, ...importScenes, ...backupScenes];

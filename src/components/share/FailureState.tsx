@@ -28,14 +28,14 @@ const APPEARANCES: Record<FailureKind, FailureAppearance> = {
     exportFailed: { icon: 'cloud-alert-outline', tone: 'error', canRetry: true },
     importFailed: { icon: 'cloud-alert-outline', tone: 'error', canRetry: true },
     rateLimited: { icon: 'timer-sand', tone: 'warning', canRetry: true },
-    exportTooLarge: { icon: 'weight', tone: 'warning', offersBackup: true },
-    exportRefused: { icon: 'weight', tone: 'warning', offersBackup: true },
+    exportTooLarge: { icon: 'database-alert-outline', tone: 'warning', offersBackup: true },
+    exportRefused: { icon: 'database-alert-outline', tone: 'warning', offersBackup: true },
     newerVersion: { icon: 'cellphone-arrow-down', tone: 'neutral' },
     damaged: { icon: 'file-alert-outline', tone: 'error' },
     unrecognized: { icon: 'file-question-outline', tone: 'warning' },
-    fileTooLarge: { icon: 'weight', tone: 'warning' },
+    fileTooLarge: { icon: 'database-alert-outline', tone: 'warning' },
     readFailed: { icon: 'file-alert-outline', tone: 'error' },
-    backupTooLarge: { icon: 'weight', tone: 'warning' },
+    backupTooLarge: { icon: 'database-alert-outline', tone: 'warning' },
     saveFailed: { icon: 'content-save-alert-outline', tone: 'error', canRetry: true },
 };
 

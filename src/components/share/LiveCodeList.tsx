@@ -26,14 +26,14 @@ export function LiveCodeList({ shares, now, onOpen }: LiveCodeListProps): ReactE
     return (
         <ScrollPage>
             {shares.map((share) => {
-                const contents = [...share.lineupTitles, ...share.teams.map((team) => formatSharedTeam(t, team))].join(
-                    t('common.listSeparator')
-                );
+                const contentLines = [share.lineupTitles, share.teams.map((team) => formatSharedTeam(t, team))]
+                    .filter((items) => items.length > 0)
+                    .map((items) => items.join(t('common.listSeparator')));
                 const expiry = formatExpiry(t, language, share.expiresAt, now);
                 return (
                     <Card key={share.id}>
                         <Touchable
-                            aria-label={[formatCodeLabel(t, share.code), contents, expiry].join(t('common.listSeparator'))}
+                            aria-label={[formatCodeLabel(t, share.code), ...contentLines, expiry].join(t('common.listSeparator'))}
                             onPress={() => onOpen(share.id)}
                             style={[styles.summary, { borderBottomColor: colors.outlineVariant }]}
                         >
@@ -41,9 +41,11 @@ export function LiveCodeList({ shares, now, onOpen }: LiveCodeListProps): ReactE
                                 <Numeral size={34} color={colors.orderText} style={styles.code}>
                                     {share.code}
                                 </Numeral>
-                                <Text variant="labelLarge" numberOfLines={2}>
-                                    {contents}
-                                </Text>
+                                {contentLines.map((line, index) => (
+                                    <Text key={index} variant={index === 0 ? 'labelLarge' : 'bodyMedium'} numberOfLines={2}>
+                                        {line}
+                                    </Text>
+                                ))}
                                 <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
                                     {expiry}
                                 </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { ActiveShare } from '../../domain/records';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { formatDate } from '../../i18n/dates';
@@ -39,6 +40,8 @@ export function ShareCodeView({ share, now }: { share: ActiveShare; now: number 
     const { code, expiresAt, lineupTitles, teams } = share;
     const lineupLines =
         lineupTitles.length > MAX_TITLE_COUNT ? [t('share.counts.lineups', { count: lineupTitles.length })] : lineupTitles;
+    const codeLabel = formatCodeLabel(t, code);
+    useAnnouncement(codeLabel);
 
     function showActionFailure(): void {
         showSnackbar(t('share.code.actionFailed'));
@@ -61,7 +64,7 @@ export function ShareCodeView({ share, now }: { share: ActiveShare; now: number 
                     {t('share.code.heading')}
                 </Text>
             </View>
-            <View accessible role="img" aria-label={formatCodeLabel(t, code)}>
+            <View accessible role="img" aria-label={codeLabel}>
                 <CodeDigits digits={code} />
             </View>
             <Text variant="bodyMedium" style={[styles.centered, { color: colors.onSurfaceVariant }]}>

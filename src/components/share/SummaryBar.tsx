@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COMPACT_FONT_SCALE, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { BottomBar } from '../common';
@@ -14,15 +15,14 @@ interface SummaryBarProps {
 
 export function SummaryBar({ summary, children }: SummaryBarProps): ReactElement {
     const { colors } = useAppTheme();
+    useAnnouncement(summary);
     return (
         <View style={[styles.bar, { borderTopColor: colors.outlineVariant }]}>
             <BottomBar>
                 <View style={styles.content}>
-                    <View aria-live="polite">
-                        <Text variant="labelMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.summary}>
-                            {summary}
-                        </Text>
-                    </View>
+                    <Text variant="labelMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.summary}>
+                        {summary}
+                    </Text>
                     {children}
                 </View>
             </BottomBar>

@@ -39,7 +39,7 @@ export const share: typeof english = {
         contents: '共有する内容',
         notice: '有効期限までは、このコードを入力すれば誰でも選手名とオーダーを受け取れます。',
         stop: '共有を停止',
-        stopTitle: '{{code}}を停止しますか？',
+        stopTitle: '{{code}}の共有を停止しますか？',
         stopMessage: 'コードはすぐに使えなくなります。すでに受け取った人の端末にはデータが残ります。',
         stopped: 'コード{{code}}の共有を停止しました',
         stopOffline: '通信が必要です。コードはまだ有効です。',
@@ -52,7 +52,7 @@ export const share: typeof english = {
         hint: '取り込む前に内容を確認できます。',
         loading: '{{code}}を確認しています…',
         notFound: 'コードが見つからないか、期限切れです',
-        notFoundHint: '{{code}}で共有中のデータはありません。数字を確かめるか、再発行を頼んでください。有効期限は7日間です。',
+        notFoundHint: '{{code}}は使えません。数字を確かめるか、相手に再発行してもらってください。有効期限は7日間です。',
         changeCode: '別のコードを入力',
         source: 'コード {{code}}',
     },
@@ -110,7 +110,7 @@ export const share: typeof english = {
         },
         offline: {
             title: '通信が必要です',
-            message: 'Wi-Fiかモバイル通信に接続して、もう一度お試しください。データは変更されていません。',
+            message: 'Wi-Fiかモバイル通信に接続して、もう一度お試しください。データはそのままです。',
         },
         exportFailed: {
             title: 'エクスポートできませんでした',

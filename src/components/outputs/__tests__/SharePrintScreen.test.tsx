@@ -85,7 +85,7 @@ describe('sharing', () => {
         expect(fileSharing.shareFile).toHaveBeenCalledTimes(1);
     });
 
-    it('reports a failure and allows another try', async () => {
+    it('reports a failure and allows a retry', async () => {
         const { viewCapture, fileSharing } = await openSheet();
         viewCapture.capturePng.mockRejectedValueOnce(new Error('No space left on device'));
 
@@ -141,7 +141,7 @@ describe('an incomplete lineup', () => {
         expect(fileSharing.shareFile).not.toHaveBeenCalled();
     });
 
-    it('goes ahead with blanks, and does not ask again', async () => {
+    it('continues with blanks, and does not ask again', async () => {
         const { fileSharing } = await openSheet(INCOMPLETE_LINEUP);
 
         await pressButton('Share image');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildFullLineup, buildRoster, buildTeam } from '../../../../test/builders';
 import type { StorageSeed } from '../../../../test/createSeededStorage';
@@ -67,6 +68,12 @@ describe('a new code', () => {
         expect(screen.getByText('Spring opener')).toBeOnTheScreen();
         expect(screen.getByText('Hawks · 13 players')).toBeOnTheScreen();
         expect(screen.getByText(/^Anyone who enters this code can import/)).toBeOnTheScreen();
+    });
+
+    it('is announced digit by digit', async () => {
+        await createCode();
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Share code 4 0 7 2');
     });
 
     it('is copied', async () => {

@@ -77,7 +77,7 @@ describe('import by code', () => {
         expect(app.getPathname()).toBe('/players');
     });
 
-    it('says so when every record is already here', async () => {
+    it('reports that every record already exists', async () => {
         await openImport(RECORDS);
 
         await enterCode();
@@ -110,7 +110,7 @@ describe('import by code', () => {
         expect(getNames(app)).toMatchObject({ teams: ['Hawks', 'Hawks (2)'], tags: ['Pitchers', 'Pitchers (2)'], playerCount: 18 });
     });
 
-    it('retries the same code once the connection is back', async () => {
+    it('retries the same code after the connection is restored', async () => {
         const { adapters } = await openImport();
         adapters.shareApi.isOffline = true;
         await enterCode();
@@ -173,7 +173,7 @@ describe('a backup file', () => {
         return readBytes;
     }
 
-    it('carries every record to another device with no signal', async () => {
+    it('transfers every record to another device while offline', async () => {
         const source = await renderApp({ records: RECORDS, path: '/settings' });
         source.adapters.shareApi.isOffline = true;
         await pressButton(/^Backup/);
