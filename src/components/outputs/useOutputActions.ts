@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { renderHtml } from '../../documents/html';
 import { IMAGE_SCALE, type FileOutput, type Output } from '../../documents/outputs';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useRunExclusively } from '../../hooks/useRunExclusively';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 
@@ -34,8 +35,7 @@ export function useOutputActions(
     const showSnackbar = useSnackbar();
     const { printer, viewCapture, fileSharing, copyText } = useAdapters();
     const [pendingAction, setPendingAction] = useState<OutputAction | null>(null);
-    // A second tap can arrive before the render that disables the buttons.
-    const isRunningRef = useRef(false);
+    const runExclusively = useRunExclusively();
 
     async function shareImage({ fileName, drawing }: FileOutput): Promise<void> {
         if (canvasRef.current === null) {
@@ -87,10 +87,6 @@ export function useOutputActions(
     }
 
     async function runAction(action: OutputAction): Promise<void> {
-        if (isRunningRef.current) {
-            return;
-        }
-        isRunningRef.current = true;
         try {
             if (await confirmStart()) {
                 setPendingAction(action);
@@ -99,10 +95,9 @@ export function useOutputActions(
         } catch {
             showSnackbar(t('outputs.failed'));
         } finally {
-            isRunningRef.current = false;
             setPendingAction(null);
         }
     }
 
-    return { runAction, pendingAction };
+    return { runAction: (action) => runExclusively(() => runAction(action)), pendingAction };
 }

@@ -45,8 +45,8 @@ export function BackupActions({ records, status, onSave, onOpen }: BackupActions
                 heading={t('share.backup.saveHeading')}
                 message={t(isEmpty ? 'share.backup.nothingToSave' : 'share.backup.saveMessage')}
             >
-                <RecordCounts records={records} />
-                <Banner tone="neutral" message={t('share.backup.exclusions')} />
+                {!isEmpty && <RecordCounts records={records} />}
+                {!isEmpty && <Banner tone="neutral" message={t('share.backup.exclusions')} />}
                 {unreadableCount + newerFormatCount > 0 && <Banner tone="warning" message={t('share.backup.unreadable')} />}
                 <Button
                     icon="content-save-outline"

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Lineup, Team } from '../../domain/records';
 import { selectExportedRecords, type SharePayload } from '../../domain/share';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useRunOnce } from '../../hooks/useRunOnce';
 import { formatLineupSummary } from '../../i18n/lineupSummary';
 import { selectRoster, selectTeam, useAppSelector } from '../../state';
 import { SPACING } from '../../styles/metrics';
@@ -51,7 +50,6 @@ interface ExportSelectionProps {
 
 export function ExportSelection({ records, firstLineupId, selectedIds, onChange, onExport }: ExportSelectionProps): ReactElement {
     const { t } = useTranslation();
-    const runOnce = useRunOnce();
     const { teams } = records;
     const lineups = useMemo(
         () => [
@@ -115,12 +113,7 @@ export function ExportSelection({ records, firstLineupId, selectedIds, onChange,
                 contentContainerStyle={styles.content}
             />
             <SummaryBar summary={counts || t('share.export.nothingSelected')}>
-                <Button
-                    icon="cloud-upload-outline"
-                    label={t('share.export.action')}
-                    disabled={counts === ''}
-                    onPress={runOnce(onExport)}
-                />
+                <Button icon="cloud-upload-outline" label={t('share.export.action')} disabled={counts === ''} onPress={onExport} />
             </SummaryBar>
         </>
     );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { MAX_BACKUP_BYTES, serializeBackup, type SharePayload } from '../../domain/share';
 import type * as BackupParser from '../../domain/share/parseBackup';
+import { useRunExclusively } from '../../hooks/useRunExclusively';
 import { formatIsoDate } from '../../i18n/dates';
 import { useAdapters } from '../../services/adapters';
 import type { PickedFile } from '../../services/deviceTypes';
@@ -43,6 +44,7 @@ async function readBackup(
 
 export function useBackup(): Backup {
     const { filePicker, fileSharing } = useAdapters();
+    const runExclusively = useRunExclusively();
     const [state, setState] = useState<BackupState>({ status: 'idle' });
 
     async function saveBackup(records: SharePayload): Promise<void> {
@@ -78,5 +80,10 @@ export function useBackup(): Backup {
         }
     }
 
-    return { state, saveBackup, openBackup, setState };
+    return {
+        state,
+        saveBackup: (records) => runExclusively(() => saveBackup(records)),
+        openBackup: () => runExclusively(openBackup),
+        setState,
+    };
 }

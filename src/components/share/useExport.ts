@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { countPayloadBytes, createEnvelope, MAX_PAYLOAD_BYTES, summarizePayload, type SharePayload } from '../../domain/share';
+import { useRunExclusively } from '../../hooks/useRunExclusively';
 import { useAdapters } from '../../services/adapters';
 import { addActiveShare, useAppDispatch } from '../../state';
 import { getRequestFailure, hasStatus, type Failure } from './failures';
@@ -16,6 +17,7 @@ interface Export {
 export function useExport(): Export {
     const { shareApi, generateId } = useAdapters();
     const dispatch = useAppDispatch();
+    const runExclusively = useRunExclusively();
     const [state, setState] = useState<ExportState>({ status: 'idle' });
 
     async function exportPayload(payload: SharePayload): Promise<void> {
@@ -38,5 +40,9 @@ export function useExport(): Export {
         }
     }
 
-    return { state, exportPayload, reset: () => setState({ status: 'idle' }) };
+    return {
+        state,
+        exportPayload: (payload) => runExclusively(() => exportPayload(payload)),
+        reset: () => setState({ status: 'idle' }),
+    };
 }

@@ -91,7 +91,7 @@ export const share: typeof english = {
     backup: {
         title: 'バックアップ',
         saveHeading: 'すべてをファイルに保存',
-        saveMessage: '保管用や機種変更に使えます。通信は必要ありません。',
+        saveMessage: '保管や機種変更に使えます。通信は不要です。',
         nothingToSave: '保存するデータがまだありません。先に選手やオーダーを追加してください。',
         save: 'バックアップを保存',
         exclusions: '変更履歴と設定は含まれません。',

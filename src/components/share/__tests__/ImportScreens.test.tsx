@@ -193,6 +193,22 @@ describe('a backup file', () => {
         expect(getNames(await target.restart())).toEqual(getNames(source));
     });
 
+    it('is shared once for a double tap', async () => {
+        const { adapters } = await renderApp({ records: RECORDS, path: '/backup' });
+
+        await doubleTapButton('Save backup file');
+
+        expect(adapters.fileSharing.shareFile).toHaveBeenCalledTimes(1);
+    });
+
+    it('is picked once for a double tap', async () => {
+        const { adapters } = await renderApp({ path: '/backup' });
+
+        await doubleTapButton('Open backup file');
+
+        expect(adapters.filePicker.pickFile).toHaveBeenCalledTimes(1);
+    });
+
     it('of format 1 is imported whole', async () => {
         const app = await renderApp({ path: '/backup' });
 
