@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { Resolution } from '../../domain/share';
-import { COMPACT_FONT_SCALE, SPACING } from '../../styles/metrics';
+import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { CardRow, ListRow, SectionHeader, SegmentedControl, StatusBadge, TagDot } from '../common';
 import type { PreviewRow } from './previewRows';
@@ -20,8 +20,8 @@ export function PreviewRecordRow({ row, onResolve }: PreviewRecordRowProps): Rea
     const { fontScale } = useWindowDimensions();
     const { id, kind, isFirst, isLast, resolution } = row;
     const { title, description, outcome, version, tagColor } = row.getText();
-    // Players are many and have short names, so their choice sits beside the name.
-    const isChoiceBelow = kind === 'lineups' || kind === 'teams' || fontScale > COMPACT_FONT_SCALE;
+    // Players are many and have short names, so their choice is beside the name, unless the text is enlarged.
+    const isChoiceBelow = kind === 'lineups' || kind === 'teams' || fontScale > 1;
     const choice = resolution && (
         <SegmentedControl<Resolution>
             label={title}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { MAX_BACKUP_BYTES, serializeBackup, type SharePayload } from '../../domain/share';
-import type * as BackupParser from '../../domain/share/parseBackup';
+import { preloadDetector } from '../../domain/roster/decodeText';
+import { MAX_BACKUP_BYTES, parseBackup, serializeBackup, type SharePayload } from '../../domain/share';
 import { useRunExclusively } from '../../hooks/useRunExclusively';
 import { formatIsoDate } from '../../i18n/dates';
 import { useAdapters } from '../../services/adapters';
@@ -22,17 +22,7 @@ interface Backup {
     setState: (state: BackupState) => void;
 }
 
-async function loadBackupParser(): Promise<typeof BackupParser> {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers 1 MB of jschardet; Jest cannot run import().
-    const backupParser: typeof BackupParser = require('../../domain/share/parseBackup');
-    backupParser.preloadDetector();
-    return backupParser;
-}
-
-async function readBackup(
-    { name: fileName, byteCount, readBytes }: PickedFile,
-    { parseBackup }: typeof BackupParser
-): Promise<BackupState> {
+async function readBackup({ name: fileName, byteCount, readBytes }: PickedFile): Promise<BackupState> {
     if (byteCount > MAX_BACKUP_BYTES) {
         return { status: 'openFailed', fileName, kind: 'fileTooLarge' };
     }
@@ -67,14 +57,13 @@ export function useBackup(): Backup {
     async function openBackup(): Promise<void> {
         setState({ status: 'picking' });
         try {
-            // The parser loads while the user browses in the native picker, which a busy JavaScript thread does not block.
-            const [file, backupParser] = await Promise.all([filePicker.pickFile(), loadBackupParser()]);
+            const [file] = await Promise.all([filePicker.pickFile(), preloadDetector()]);
             if (file === null) {
                 setState({ status: 'idle' });
                 return;
             }
             setState({ status: 'reading', fileName: file.name });
-            setState(await readBackup(file, backupParser));
+            setState(await readBackup(file));
         } catch {
             setState({ status: 'openFailed', kind: 'readFailed' });
         }

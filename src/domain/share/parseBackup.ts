@@ -1,8 +1,6 @@
 import { decodeText } from '../roster/decodeText';
 import { parseEnvelope, type ParseResult } from './payload';
 
-export { preloadDetector } from '../roster/decodeText';
-
 /** Validates the untrusted content of a backup file. Never throws. */
 export function parseBackup(bytes: Uint8Array): ParseResult {
     const text = decodeText(bytes);

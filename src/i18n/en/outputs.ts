@@ -12,7 +12,7 @@ export const outputs = {
     variantsLabel: 'Format',
     variants: {
         memberSheetPdf: 'PDF',
-        memberSheetCopiesPdf: '4 per page',
+        memberSheetCopiesPdf: '4 copies',
         memberSheetImage: 'Image',
         dugoutChartPdf: 'PDF',
         dugoutChartImage: 'Image',

@@ -3,10 +3,9 @@ import path from 'node:path';
 
 import iconv from 'iconv-lite';
 
-import { createEnvelope, parseEnvelope, type SharePayload } from '..';
+import { createEnvelope, parseBackup, parseEnvelope, type SharePayload } from '..';
 import { buildFullLineup, buildLineup, buildPlayer, buildRoster, buildTag } from '../../../../test/builders';
 import { FORMAT_VERSION } from '../../records';
-import { parseBackup } from '../parseBackup';
 import { buildRecords } from './helpers';
 
 // The fixture is a file that the app saved in format 1. Never regenerate it.

@@ -1,12 +1,19 @@
 import fc from 'fast-check';
 
-import { createEnvelope, createExportPayload, parseEnvelope, resolveAllConflicts, serializeBackup, type SharePayload } from '..';
+import {
+    createEnvelope,
+    createExportPayload,
+    parseBackup,
+    parseEnvelope,
+    resolveAllConflicts,
+    serializeBackup,
+    type SharePayload,
+} from '..';
 import { createLineupEditArbitrary } from '../../../../test/arbitraries/lineupEdits';
 import { buildFullLineup, buildLineup, buildRoster, buildTag, buildTeam } from '../../../../test/builders';
 import { buildEditContext } from '../../../../test/lineupEditing';
 import { getReferencedPlayerIds, refreshSnapshots, type LineupEdit } from '../../lineup';
 import type { Lineup, Player } from '../../records';
-import { parseBackup } from '../parseBackup';
 import { buildRecords, importPayload, mergeRecords, NO_RECORDS } from './helpers';
 
 const PARAMETERS = { seed: 20270410, numRuns: 150 };
