@@ -80,12 +80,12 @@ function tapInInnings(getName: (context: SceneContext) => string): Scene['act'] 
     };
 }
 
-/** Speeds up the clock so that the search looks long, then drops the timer of its next batch, which has no delay argument. */
+/** Advances the clock at each reading so that the search shows its progress, then drops the timer of its next batch, which has no delay argument. */
 const HOLD_PROGRESS_SCRIPT = `{
     const { now } = Date;
     const scheduleTimer = setTimeout;
     let time = now();
-    Date.now = () => (time += 1);
+    Date.now = () => (time += 10);
     window.setTimeout = (...args) => {
         if (args.length > 1 || !(document.querySelector('[aria-valuenow]')?.ariaValueNow > 30)) {
             return scheduleTimer(...args);

@@ -55,6 +55,7 @@ function BenchTotal({ row: { player, benchCount } }: { row: PlanViewRow }): Reac
 /** Batters down and innings across. The names, the totals and the inning numbers stay in view while the cells scroll. */
 export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
     const { grid, rows, review, isFinished } = view;
+    const { colors } = useAppTheme();
     const window = useWindowDimensions();
     const [size, handleLayout] = useLayoutSize();
     const layout = getGridLayout(size?.width ?? window.width, grid.inningCount, window.fontScale);
@@ -122,6 +123,7 @@ export function PlanGrid({ view, onOpenSheet }: PlanGridProps): ReactElement {
                     ))}
                 </View>
             </ScrollView>
+            {layout.isScrollable && <View style={[styles.totalDivider, { backgroundColor: colors.outline }]} />}
         </Card>
     );
 }
@@ -135,5 +137,6 @@ const styles = StyleSheet.create({
     nameText: { flex: 1 },
     cells: { flex: 1 },
     row: { flexDirection: 'row' },
+    totalDivider: { position: 'absolute', top: 0, bottom: 0, right: TOTAL_COLUMN_WIDTH, width: StyleSheet.hairlineWidth },
     total: { width: TOTAL_COLUMN_WIDTH, height: ROW_HEIGHT, justifyContent: 'center' },
 });

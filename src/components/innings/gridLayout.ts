@@ -11,15 +11,18 @@ const UNSCROLLED_INNING_COUNT = 6;
 export interface GridLayout {
     nameWidth: number;
     cellWidth: number;
+    isScrollable: boolean;
 }
 
 /** When the innings do not all fit, the last visible one is cut in half, which shows that the grid scrolls. */
 export function getGridLayout(gridWidth: number, inningCount: number, fontScale: number): GridLayout {
-    const spareWidth = gridWidth - TOTAL_COLUMN_WIDTH - Math.min(inningCount, UNSCROLLED_INNING_COUNT) * MIN_TOUCH_SIZE;
+    const reservedColumnCount = inningCount <= UNSCROLLED_INNING_COUNT ? inningCount : UNSCROLLED_INNING_COUNT - 0.5;
+    const spareWidth = gridWidth - TOTAL_COLUMN_WIDTH - reservedColumnCount * MIN_TOUCH_SIZE;
     const minNameWidth = MIN_NAME_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
     const nameWidth = Math.min(Math.max(spareWidth, minNameWidth), MAX_NAME_WIDTH);
     const inningsWidth = gridWidth - TOTAL_COLUMN_WIDTH - nameWidth;
     const maxColumnCount = inningsWidth / MIN_TOUCH_SIZE;
-    const visibleColumnCount = inningCount <= maxColumnCount ? inningCount : Math.floor(maxColumnCount - 0.5) + 0.5;
-    return { nameWidth, cellWidth: inningsWidth / visibleColumnCount };
+    const isScrollable = inningCount > maxColumnCount;
+    const visibleColumnCount = isScrollable ? Math.floor(maxColumnCount - 0.5) + 0.5 : inningCount;
+    return { nameWidth, cellWidth: inningsWidth / visibleColumnCount, isScrollable };
 }

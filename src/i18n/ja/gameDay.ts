@@ -3,7 +3,7 @@ import type { gameDay as enGameDay } from '../en/gameDay';
 export const gameDay: typeof enGameDay = {
     format: {
         title: '試合形式',
-        subtitle: 'このチームの次のオーダーにも引き継がれます。',
+        subtitle: '次のオーダーにも引き継がれます。',
         batters: '打順',
         nineBatters: '9人打ち',
         tenBatters: '10人打ち',

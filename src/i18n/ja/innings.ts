@@ -11,7 +11,7 @@ export const innings: typeof english = {
     cells: { sitting: 'ベンチ', absent: '不在', unplanned: '未定' },
     otherFormat: {
         title: '各回の守備を計画',
-        message: '全員打ちなら守備を自由に交代できます。公平なローテーションをワンタッチで作成します。',
+        message: '全員打ちなら守備の交代は自由。公平なローテーションを自動で作れます。',
         action: '全員打ちに切り替える',
     },
     empty: {
@@ -45,7 +45,7 @@ export const innings: typeof english = {
     },
     problems: {
         title: 'ルールの確認',
-        advice: '「自動で作成」は見つかった中で最も良い案を出します。もう一度試すと改善することがあります。固定、守らせない位置、ルールを減らすのも有効です。',
+        advice: '「自動で作成」は見つかった中で最善の案を出します。もう一度試すか、固定・守らせない位置・ルールを減らすと改善することがあります。',
         openPosition: '{{position}}が空いています',
         openPositionRule: 'すべての守備位置を埋める',
         benchOrder: '{{player}}がほかの選手より先に再びベンチ',

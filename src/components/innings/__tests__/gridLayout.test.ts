@@ -17,6 +17,10 @@ it('cuts the last visible inning in half when more follow', () => {
     expect(countVisibleInnings(354, 9)).toBeCloseTo(5.5);
 });
 
+it('gives the width of the half inning to the names', () => {
+    expect(getGridLayout(354, 9, 1).nameWidth - getGridLayout(354, 6, 1).nameWidth).toBe(22);
+});
+
 it('fits nine innings on a tablet', () => {
     expect(countVisibleInnings(742, 9)).toBeCloseTo(9);
 });

@@ -18,7 +18,7 @@ describe('setPlanCell', () => {
         expect([getPlayerIdAtSpot(lineup, 'SS'), getPlayerIdAtSpot(lineup, 'P')]).toEqual(['player-1', 'player-6']);
     });
 
-    it('leaves the field alone for a later inning', () => {
+    it('keeps the field unchanged for a later inning', () => {
         const { lineup } = runEdit(unplannedLineup, setPlanCell({ playerId: 'player-1', inning: 3, cell: 'SS' }), context);
 
         expect(getCells(lineup, 'player-1')).toEqual(['P', 'unplanned', 'SS', 'unplanned', 'unplanned', 'unplanned']);
