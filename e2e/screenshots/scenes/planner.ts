@@ -85,7 +85,7 @@ const HOLD_PROGRESS_SCRIPT = `{
     const { now } = Date;
     const scheduleTimer = setTimeout;
     let time = now();
-    Date.now = () => (time += 10);
+    Date.now = () => (time += 25);
     window.setTimeout = (...args) => {
         if (args.length > 1 || !(document.querySelector('[aria-valuenow]')?.ariaValueNow > 30)) {
             return scheduleTimer(...args);

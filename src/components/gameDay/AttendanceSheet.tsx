@@ -102,7 +102,13 @@ export function AttendanceSheet({ editor }: { editor: EditorContext }): ReactEle
                 </>
             }
         >
-            {players.length === 0 && <Banner tone="neutral" message={t('gameDay.attendance.noPlayers')} />}
+            {players.length === 0 && (
+                <Banner
+                    tone="neutral"
+                    message={t('editor.banner.noPlayers')}
+                    action={{ label: t('editor.addPlayers'), onPress: () => setSheet({ type: 'addPlayers' }) }}
+                />
+            )}
             {lineup.game && lineup.battingFormat === 'everyone' && (
                 <Banner tone="neutral" message={t('gameDay.attendance.lateHint')} style={styles.hint} />
             )}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,19 +26,16 @@ function FormatOffer({ editor: { lineup, applyEdit } }: { editor: EditorContext 
     );
 }
 
-function Planner({ editor: { lineup, roster, applyEdit }, rules }: { editor: EditorContext; rules: RotationRules }): ReactElement {
+function Planner({ editor, rules }: { editor: EditorContext; rules: RotationRules }): ReactElement {
     const { t } = useTranslation();
+    const { lineup, roster, applyEdit } = editor;
     const [sheet, setSheet] = useState<PlanSheet | null>(null);
     const view = useMemo(() => buildPlanView(lineup, roster, rules), [lineup, roster, rules]);
 
     if (view.rows.length === 0 && getBench(lineup, roster).length === 0) {
         return (
             <EmptyState icon="account-group-outline" title={t('innings.empty.title')} message={t('innings.empty.noPlayersMessage')}>
-                <Button
-                    icon="plus"
-                    label={t('innings.empty.addPlayers')}
-                    onPress={() => router.navigate(`/player/new?teamId=${lineup.teamId}`)}
-                />
+                <Button icon="plus" label={t('innings.empty.addPlayers')} onPress={() => editor.setSheet({ type: 'addPlayers' })} />
             </EmptyState>
         );
     }

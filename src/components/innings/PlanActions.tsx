@@ -72,7 +72,7 @@ export function PlanActions({ view, applyEdit }: { view: PlanView; applyEdit: Ap
 }
 
 const styles = StyleSheet.create({
-    button: { flex: 1, paddingHorizontal: SPACING.sm },
+    button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
     progress: { flex: 1, height: 48, justifyContent: 'center', gap: SPACING.sm },
     track: { height: 6, borderRadius: RADIUS.pill, overflow: 'hidden' },
     bar: { flex: 1 },

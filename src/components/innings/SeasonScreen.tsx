@@ -80,7 +80,7 @@ export function SeasonScreen(): ReactElement {
     });
     return (
         <Screen title={t('innings.season.title')} subtitle={`${team.name} · ${summary}`}>
-            {years.length > 1 && <PeriodPicker years={years} value={period} onChange={setSelectedPeriod} />}
+            <PeriodPicker years={years} value={period} onChange={setSelectedPeriod} />
             <PlayerCardList
                 players={roster}
                 header={<SeasonLegend />}

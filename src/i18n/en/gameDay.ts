@@ -23,7 +23,6 @@ export const gameDay = {
         title: 'Attendance',
         summary: '{{presentCount}} here · {{absentCount}} absent',
         lateHint: 'A player who arrives late goes to the end of the order.',
-        noPlayers: 'This team has no players yet. Add a guest, or add players to the team.',
         absent: 'Absent',
         guests: 'Guests',
         roster: 'Roster',

@@ -25,7 +25,6 @@ export const gameDay: typeof enGameDay = {
         title: '出欠',
         summary: '出席{{presentCount}}人・欠席{{absentCount}}人',
         lateHint: '遅れて来た選手は打順の最後に入ります。',
-        noPlayers: 'このチームにはまだ選手がいません。助っ人か選手を追加してください。',
         absent: '欠席',
         guests: '助っ人',
         roster: '選手名簿',

@@ -77,6 +77,15 @@ describe('attendance', () => {
         expect(getBench().queryByText('Patel')).toBeNull();
     });
 
+    it('offers to add players when the team has none', async () => {
+        await renderEditor(buildLineup(), { players: [] });
+        await openMenuItem('Attendance');
+
+        await pressButton('Add players');
+
+        expect(screen.getByRole('heading', { name: 'Add players' })).toBeOnTheScreen();
+    });
+
     it('puts a late arrival at the end of an "Everyone bats" order', async () => {
         await renderEditor(buildFullLineup(buildRoster(12), { battingFormat: 'everyone', absentPlayerIds: ['player-13'] }));
         await pressButton('Start game');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFullLineup, buildTeam } from '../../../../test/builders';
+import { buildFullLineup, buildLineup, buildTeam } from '../../../../test/builders';
 import { flushUpdates, pressButton, pressControl } from '../../../../test/interactions';
 import { applyEdits, buildEditContext } from '../../../../test/lineupEditing';
 import { renderApp, type RenderedApp } from '../../../../test/renderApp';
@@ -49,6 +49,14 @@ describe('Innings tab', () => {
         await pressButton('Switch to Everyone bats');
 
         expect(screen.getByLabelText('Rin Sato, inning 1: Sits')).toBeOnTheScreen();
+    });
+
+    it('offers to add players when the team has none', async () => {
+        await openInnings(buildLineup({ battingFormat: 'everyone' }), []);
+
+        await pressButton('Add players');
+
+        expect(screen.getByRole('heading', { name: 'Add players' })).toBeOnTheScreen();
     });
 
     it('fills around a locked cell', async () => {
