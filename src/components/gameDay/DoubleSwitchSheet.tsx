@@ -37,7 +37,7 @@ export function DoubleSwitchSheet({ editor }: { editor: EditorContext }): ReactE
                 <SlotOptions
                     editor={editor}
                     slots={lineup.slots.filter(({ position }) => position !== 'P' && position !== 'EH')}
-                    onPick={setFielderSlot}
+                    onPick={(_, slot) => setFielderSlot(slot)}
                 />
             </Sheet>
         );

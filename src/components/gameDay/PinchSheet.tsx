@@ -15,7 +15,7 @@ export function PinchSheet({ editor, kind }: { editor: EditorContext; kind: Subs
             <SlotOptions
                 editor={editor}
                 slots={lineup.slots}
-                onPick={({ order }) => setSheet({ type: 'picker', target: { type: 'substitute', order, kind } })}
+                onPick={(_, { order }) => setSheet({ type: 'picker', target: { type: 'substitute', order, kind } })}
             />
         </Sheet>
     );

@@ -10,7 +10,7 @@ import { describeSlot } from '../editor/SlotRow';
 interface SlotOptionsProps {
     editor: EditorContext;
     slots: readonly LineupSlot[];
-    onPick: (slot: LineupSlot) => void;
+    onPick: (playerId: string, slot: LineupSlot) => void;
 }
 
 /** One row for each of `slots` that has a player. */
@@ -27,7 +27,7 @@ export function SlotOptions({ editor: { lineup, roster }, slots, onPick }: SlotO
                             player={player}
                             description={describeSlot(t, slot)}
                             icon="chevron-right"
-                            onPress={() => onPick(slot)}
+                            onPress={() => onPick(player.id, slot)}
                         />
                     )
                 );
