@@ -35,6 +35,8 @@ function createNativeProject(platform) {
 // A `.test.ts` file runs once in plain Node; a `.test.tsx` file runs on both native presets.
 module.exports = {
     testTimeout: 120_000,
+    // Each test file loads the whole app. A worker with a larger heap needs more than the 500 ms that Jest allows it to exit.
+    workerIdleMemoryLimit: '800MB',
     projects: [
         { ...sharedOptions, displayName: 'domain', testMatch: ['**/*.test.ts'] },
         createNativeProject('ios'),
