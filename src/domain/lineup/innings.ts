@@ -69,5 +69,5 @@ export function getPositionChanges(lineup: Lineup): PositionChange[] {
     }
     return Object.entries(getCurrentAssignments(lineup))
         .map(([playerId, to]): PositionChange => ({ playerId, from: previousAssignments[playerId] ?? null, to }))
-        .filter(({ from, to }) => from !== to);
+        .filter(({ from, to }) => (from ?? 'EH') !== to);
 }

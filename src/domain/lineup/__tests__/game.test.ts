@@ -243,6 +243,14 @@ describe('"Everyone bats" during the game', () => {
         expect([lineup.slots[1].position, lineup.substitutions, warnings]).toEqual(['C', [], []]);
     });
 
+    it('lists no position change for a late arrival who sits', () => {
+        const availability = { 'player-10': { firstInning: 2, lastInning: 6 } };
+
+        const { lineup } = runEdit(startEveryoneGame({ availability }), startNextInning());
+
+        expect(getPositionChanges(lineup)).toEqual([]);
+    });
+
     it('moves the planned column to the field at the next inning', () => {
         const { lineup } = runEdit(startEveryoneGame({ futureInnings }), startNextInning());
 
