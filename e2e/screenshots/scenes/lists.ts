@@ -147,7 +147,11 @@ const playerScenes: Scene[] = [
     },
     { name: 'players-edit', path: '/player/hawks-2' },
     { name: 'players-edit-long-names', path: '/player/hawks-2', getRecords: lengthenNames },
-    { name: 'players-edit-more', path: '/player/hawks-2', act: tapButtons(({ t }) => [t('lineups.form.moreDetails')]) },
+    {
+        name: 'players-edit-end',
+        path: '/player/hawks-2',
+        act: ({ page, t }) => page.getByLabel(t('players.form.nameReading')).focus(),
+    },
     { name: 'players-delete', path: '/player/hawks-2', act: tapButtons(({ t }) => [t('players.delete.action')]) },
 ];
 

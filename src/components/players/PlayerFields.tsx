@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller, FormProvider, useFormState, useWatch } from 'react-hook-form';
+import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { findPlayerByNumber } from '../../domain/players';
 import { MAX_NAME_LENGTH, type Player } from '../../domain/records';
 import { selectRoster, selectTeams, useAppSelector } from '../../state';
 import { Banner, TextField } from '../common';
-import { MoreDetails } from '../forms';
 import { TeamField } from '../teams/TeamField';
 import { HandField } from './HandField';
 import { NameAndNumberFields } from './NameAndNumberFields';
@@ -42,7 +41,6 @@ export function PlayerFields({ form, player }: PlayerFieldsProps): ReactElement 
     const { t } = useTranslation();
     const teams = useAppSelector(selectTeams);
     const { control } = form;
-    const { errors } = useFormState({ control, name: 'nameReading' });
 
     return (
         <FormProvider {...form}>
@@ -61,14 +59,7 @@ export function PlayerFields({ form, player }: PlayerFieldsProps): ReactElement 
             />
             <HandField name="bats" />
             <HandField name="throws" />
-            <MoreDetails isInitiallyExpanded={Boolean(player?.nameReading)} hasError={Boolean(errors.nameReading)}>
-                <TextField
-                    control={control}
-                    name="nameReading"
-                    label={t('players.form.nameReading')}
-                    lengthLimit={MAX_NAME_LENGTH}
-                />
-            </MoreDetails>
+            <TextField control={control} name="nameReading" label={t('players.form.nameReading')} lengthLimit={MAX_NAME_LENGTH} />
         </FormProvider>
     );
 }

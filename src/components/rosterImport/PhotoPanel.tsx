@@ -2,30 +2,39 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Photo } from '../../services/cameraTypes';
 import { BRAND_COLORS } from '../../styles/colors';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
+import { SPACING } from '../../styles/metrics';
 import { Chip } from '../common';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 /** Leaves room for a row of the table above the keyboard on a 640-point screen. */
 const WINDOW_HEIGHT_SHARE = 0.27;
 
-/** Shows the photographed pages above the table, starting with the newest. */
-export function PhotoPanel({ photos }: { photos: Photo[] }): ReactElement {
+interface PhotoPanelProps {
+    photos: Photo[];
+    /** True beside the table, and false above it. */
+    isFullHeight: boolean;
+}
+
+/** Shows the photographed pages, starting with the newest. */
+export function PhotoPanel({ photos, isFullHeight }: PhotoPanelProps): ReactElement {
     const { t } = useTranslation();
     const window = useWindowDimensions();
+    const [size, handleLayout] = useLayoutSize();
     const [pageIndex, setPageIndex] = useState(photos.length - 1);
     const page = pageIndex + 1;
-    const width = Math.min(window.width, MAX_CONTENT_WIDTH);
+    const stripHeight = Math.round(window.height * WINDOW_HEIGHT_SHARE);
+    const { width, height } = size ?? { width: window.width, height: stripHeight };
     return (
-        <View style={styles.panel}>
+        <View onLayout={handleLayout} style={[styles.panel, isFullHeight ? styles.fullHeight : { height: stripHeight }]}>
             <ZoomablePhoto
-                key={`${pageIndex} ${width}`}
+                key={`${pageIndex} ${width} ${height}`}
                 photo={photos[pageIndex]}
                 label={t('rosterImport.photo.label', { page })}
                 width={width}
-                height={Math.round(window.height * WINDOW_HEIGHT_SHARE)}
+                height={height}
             />
             {photos.length > 1 && (
                 <View style={styles.pageButton}>
@@ -42,6 +51,7 @@ export function PhotoPanel({ photos }: { photos: Photo[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    panel: { alignItems: 'center', backgroundColor: BRAND_COLORS.navy },
+    panel: { overflow: 'hidden', backgroundColor: BRAND_COLORS.navy },
+    fullHeight: { flex: 1 },
     pageButton: { position: 'absolute', left: SPACING.sm, bottom: SPACING.xs },
 });

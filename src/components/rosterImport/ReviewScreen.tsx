@@ -1,19 +1,20 @@
 import { useMemo, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createReview, getRowStatuses, resolveTags, updateReview } from '../../domain/roster/review';
 import type { ColumnRole } from '../../domain/roster/types';
 import { createSearchKey } from '../../domain/text';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 import { createPlayers, selectRoster, selectTags, selectTeam, useAppSelector, useAppStore } from '../../state';
 import { SPACING } from '../../styles/metrics';
-import { ActionSheet, Banner, Button, HeaderButton, Screen, Sheet } from '../common';
+import { Banner, Button, HeaderButton, Screen } from '../common';
+import { AddPageSheet } from './AddPageSheet';
 import { ColumnsSheet } from './ColumnsSheet';
 import { PhotoPanel } from './PhotoPanel';
-import { ProblemNotice } from './ProblemNotice';
 import { NameOrderBanner, TargetTeamCard } from './ReviewSummary';
 import { ReviewTable } from './ReviewTable';
 import { RowDetailsSheet } from './RowDetailsSheet';
@@ -32,6 +33,8 @@ interface ReviewScreenProps {
 
 export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewScreenProps): ReactElement {
     const { t } = useTranslation();
+    const isTablet = useIsTablet();
+    const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const { generateId, haptics } = useAdapters();
     const showSnackbar = useSnackbar();
@@ -85,6 +88,9 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
 
     const changeRoles = (roles: ColumnRole[]): void => dispatch({ type: 'changeRoles', roles });
     const closeSheet = (): void => setSheet(null);
+    const pageProblem = pages.problem === 'cancelled' ? null : pages.problem;
+    const hasPhotoPanel = photos.length > 0 && isPhotoVisible;
+    const isSideBySide = hasPhotoPanel && isTablet && window.width > window.height;
     const sourceName =
         photos.length > 0
             ? t('rosterImport.review.photoCount', { count: photos.length })
@@ -94,6 +100,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
         <Screen
             title={t('rosterImport.review.title')}
             subtitle={`${sourceName} · ${t('rosterImport.review.rowCount', { count: review.rows.length })}`}
+            isFullWidth={isSideBySide}
             actions={
                 photos.length > 0 ? (
                     <>
@@ -113,46 +120,46 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
                 )
             }
         >
-            {photos.length > 0 && isPhotoVisible && <PhotoPanel key={photos.length} photos={photos} />}
-            <ReviewTable
-                statuses={statuses}
-                skippedLines={review.skippedLines}
-                teamName={team?.name}
-                dispatch={dispatch}
-                onOpenDetails={setDetailsRowId}
-            >
-                <TargetTeamCard teamName={team?.name} onPress={() => openSheet('team')} />
-                <NameOrderBanner table={review.table} onChangeRoles={changeRoles} />
-            </ReviewTable>
-            {/* Unlike `BottomBar`, this bar stays under the keyboard, which leaves that height to the photo and the cells. */}
-            <View style={[styles.bottomBar, { paddingBottom: insets.bottom + SPACING.md }]}>
-                {pages.activity && (
-                    <Banner role="alert" tone="neutral" icon="text-recognition" message={t('rosterImport.recognizing')} />
-                )}
-                <Button
-                    label={t('rosterImport.review.import', { count: selectedPlayers.length })}
-                    disabled={selectedPlayers.length === 0 || isSaved}
-                    isLoading={pages.activity !== null}
-                    onPress={importPlayers}
-                />
+            <View style={[styles.pane, isSideBySide && styles.row]}>
+                {hasPhotoPanel && <PhotoPanel key={photos.length} photos={photos} isFullHeight={isSideBySide} />}
+                <View style={styles.pane}>
+                    <ReviewTable
+                        statuses={statuses}
+                        skippedLines={review.skippedLines}
+                        teamName={team?.name}
+                        dispatch={dispatch}
+                        onOpenDetails={setDetailsRowId}
+                    >
+                        <TargetTeamCard teamName={team?.name} onPress={() => openSheet('team')} />
+                        <NameOrderBanner table={review.table} onChangeRoles={changeRoles} />
+                    </ReviewTable>
+                    {/* Unlike `BottomBar`, this bar stays under the keyboard, which leaves that height to the photo and the cells. */}
+                    <View style={[styles.bottomBar, { paddingBottom: insets.bottom + SPACING.md }]}>
+                        {pages.activity && (
+                            <Banner role="alert" tone="neutral" icon="text-recognition" message={t('rosterImport.recognizing')} />
+                        )}
+                        <Button
+                            label={t('rosterImport.review.import', { count: selectedPlayers.length })}
+                            disabled={selectedPlayers.length === 0 || isSaved}
+                            isLoading={pages.activity !== null}
+                            onPress={importPlayers}
+                        />
+                    </View>
+                </View>
             </View>
 
             {sheet === 'team' && <TargetTeamSheet teamId={teamId} onChange={onChangeTeam} onDismiss={closeSheet} />}
             {sheet === 'columns' && <ColumnsSheet table={review.table} onChange={changeRoles} onDismiss={closeSheet} />}
-            {sheet === 'addPage' && (
-                <ActionSheet
-                    title={t('rosterImport.photo.addPage')}
-                    actions={[
-                        { icon: 'camera-outline', label: t('rosterImport.sources.camera'), onPress: pages.takePhoto },
-                        { icon: 'image-outline', label: t('rosterImport.sources.library'), onPress: pages.choosePhoto },
-                    ]}
-                    onDismiss={closeSheet}
+            {(sheet === 'addPage' || pageProblem) && (
+                <AddPageSheet
+                    problem={pageProblem}
+                    onTakePhoto={pages.takePhoto}
+                    onChoosePhoto={pages.choosePhoto}
+                    onDismiss={() => {
+                        closeSheet();
+                        pages.clearProblem();
+                    }}
                 />
-            )}
-            {pages.problem && pages.problem !== 'cancelled' && (
-                <Sheet title={t('rosterImport.photo.addPage')} onDismiss={pages.clearProblem}>
-                    <ProblemNotice problem={pages.problem} />
-                </Sheet>
             )}
             {detailsRowId !== null && (
                 <RowDetailsSheet
@@ -166,5 +173,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
 }
 
 const styles = StyleSheet.create({
+    pane: { flex: 1 },
+    row: { flexDirection: 'row' },
     bottomBar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

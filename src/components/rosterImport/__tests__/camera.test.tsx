@@ -69,6 +69,19 @@ describe('importing from a photo', () => {
         expect(screen.getByLabelText('Roster photo, page 2')).toBeOnTheScreen();
     });
 
+    it('offers another try when a second page has no text', async () => {
+        const app = await openImport();
+        await pressButton(/Take a photo/);
+        app.adapters.textRecognizer.recognizeLines.mockResolvedValueOnce([]);
+        await pressButton('Add a page');
+        await pressButton('Take a photo');
+        expect(screen.getByText('No names found in the photo')).toBeOnTheScreen();
+
+        await pressButton('Take a photo');
+
+        expect(screen.getByLabelText('Roster photo, page 2')).toBeOnTheScreen();
+    });
+
     it('reads a photo that was taken while Android had closed the app', async () => {
         const camera = createFakeCamera();
         camera.getPendingPhoto.mockResolvedValueOnce(FAKE_PHOTO);
