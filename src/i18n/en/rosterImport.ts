@@ -68,7 +68,7 @@ export const rosterImport = {
         invalidCount_other: '{{count}} need a fix',
         duplicateCount_one: '{{count}} duplicate',
         duplicateCount_other: '{{count}} duplicates',
-        nameOrder: 'Is {{firstName}} the first name and {{lastName}} the last? If not, swap them in every row.',
+        nameOrder: 'Is {{firstName}} the first name and {{lastName}} the last?',
         swapNames: 'Swap',
         selectAll: 'Select all',
         headers: { jerseyNumber: 'No.', name: 'Name', positions: 'Pos.' },

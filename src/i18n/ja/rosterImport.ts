@@ -78,7 +78,7 @@ export const rosterImport: typeof english = {
         invalidCount_other: '要修正 {{count}}',
         duplicateCount_one: '重複 {{count}}',
         duplicateCount_other: '重複 {{count}}',
-        nameOrder: '{{firstName}}を名、{{lastName}}を姓として読み取りました。逆の場合は入れ替えてください。',
+        nameOrder: '{{firstName}}が名、{{lastName}}が姓で合っていますか？',
         swapNames: '入れ替え',
         selectAll: 'すべて選択',
         headers: { jerseyNumber: '番号', name: '名前', positions: '守備' },
