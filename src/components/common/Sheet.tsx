@@ -26,10 +26,12 @@ interface SheetProps {
     onDismiss: () => void;
     /** Stays visible below the scrolling content and above the keyboard. */
     footer?: ReactNode;
+    /** Lifts the `MAX_SHEET_WIDTH` limit on tablets. */
+    isFullWidth?: boolean;
     children: ReactNode;
 }
 
-function OpenSheet({ title, subtitle, onDismiss, footer, children }: SheetProps): ReactElement {
+function OpenSheet({ title, subtitle, onDismiss, footer, isFullWidth, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -67,7 +69,12 @@ function OpenSheet({ title, subtitle, onDismiss, footer, children }: SheetProps)
                         style={[styles.backdrop, { minHeight: insets.top + SPACING.lg }]}
                     />
                     <Animated.View
-                        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }, sheetStyle]}
+                        style={[
+                            styles.sheet,
+                            !isFullWidth && styles.limitedWidth,
+                            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+                            sheetStyle,
+                        ]}
                     >
                         <GestureDetector gesture={fling}>
                             <View collapsable={false}>
@@ -114,11 +121,11 @@ const styles = StyleSheet.create({
     sheet: {
         flexShrink: 1,
         width: '100%',
-        maxWidth: MAX_SHEET_WIDTH,
         alignSelf: 'center',
         borderTopLeftRadius: RADIUS.sheet,
         borderTopRightRadius: RADIUS.sheet,
     },
+    limitedWidth: { maxWidth: MAX_SHEET_WIDTH },
     handle: { width: 36, height: 4, borderRadius: 2, alignSelf: 'center', marginTop: SPACING.sm },
     header: { flexDirection: 'row', paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
     titles: { flex: 1, justifyContent: 'center' },

@@ -55,7 +55,7 @@ export function FilePreview({ output: { format, drawing }, documentName, canvasR
                 </View>
             </Touchable>
             {isEnlarged && (
-                <Sheet title={documentName} onDismiss={() => setIsEnlarged(false)}>
+                <Sheet isFullWidth title={documentName} onDismiss={() => setIsEnlarged(false)}>
                     <EnlargedDrawing drawing={drawing} />
                 </Sheet>
             )}
