@@ -10,6 +10,7 @@ export const DATE_LOCALES = { en: enUS, ja };
 const DATE_PATTERNS = {
     monthDay: { en: 'MMM d', ja: 'M月d日' },
     weekdayMonthDay: { en: 'EEE, MMM d', ja: 'M月d日(E)' },
+    yearMonthDay: { en: 'MMM d, yyyy', ja: 'yyyy年M月d日' },
     fullDate: { en: 'EEE, MMM d, yyyy', ja: 'yyyy年M月d日(E)' },
     time: { en: 'h:mm a', ja: 'H:mm' },
     dateTime: { en: 'EEE, MMM d, h:mm a', ja: 'M月d日(E) H:mm' },

@@ -18,7 +18,7 @@ export function LineupList({ lineups }: { lineups: Lineup[] }): ReactElement {
     const listRef = useRef<FlashListRef<Lineup>>(null);
     const firstLineupId = lineups.at(0)?.id;
     useEffect(() => {
-        listRef.current?.scrollToTop();
+        listRef.current?.scrollToTop({ animated: false });
     }, [firstLineupId]);
 
     return (

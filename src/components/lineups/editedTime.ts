@@ -25,6 +25,6 @@ export function formatEditedTime(updatedAt: string, now: number, t: TFunction, l
         return t('lineups.edited.yesterday');
     }
     return t('lineups.edited.date', {
-        date: formatDate(updatedAt, dayCount < DAYS_PER_YEAR ? 'monthDay' : 'fullDate', language),
+        date: formatDate(updatedAt, dayCount < DAYS_PER_YEAR ? 'monthDay' : 'yearMonthDay', language),
     });
 }

@@ -11,7 +11,7 @@ it.each([
     ['2027-04-10T08:30:00', 'en', 'Edited 3 hr ago'],
     ['2027-04-09T23:00:00', 'en', 'Edited yesterday'],
     ['2027-04-03T12:00:00', 'en', 'Edited Apr 3'],
-    ['2026-04-03T12:00:00', 'en', 'Edited Fri, Apr 3, 2026'],
+    ['2026-04-03T12:00:00', 'en', 'Edited Apr 3, 2026'],
     ['2027-04-03T12:00:00', 'ja', '4月3日に編集'],
 ] as const)('formats %s in %s as "%s"', (updatedAt, language, expectedText) => {
     expect(formatEditedTime(updatedAt, NOW, createI18n(language).t, language)).toBe(expectedText);

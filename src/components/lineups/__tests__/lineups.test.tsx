@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildFullLineup, buildLineup, buildRoster, buildTeam } from '../../../../test/builders';
 import { createSeededStorage } from '../../../../test/createSeededStorage';
@@ -67,6 +68,16 @@ describe('the lineup list', () => {
         await pressButton('Duplicate');
 
         expect(screen.getByText('Spring opener (copy)')).toBeOnTheScreen();
+    });
+
+    it('jumps to a duplicate with no animation', async () => {
+        await renderApp({ records: { teams, lineups: [{ ...dockersLineup, updatedAt: '2020-01-01T09:00:00.000Z' }] } });
+        const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+        await pressButton('Options for League night');
+        await pressButton('Duplicate');
+
+        expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
     });
 
     it('makes one duplicate for a double tap', async () => {
