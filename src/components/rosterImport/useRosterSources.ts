@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { preloadDetector } from '../../domain/roster/decodeText';
 import { parseRosterLines, parseRosterText } from '../../domain/roster/parseRoster';
 import { parseRosterFile } from '../../domain/roster/parseRosterFile';
 import { buildRecognizedRows } from '../../domain/roster/recognizedRows';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT, type RosterError, type RosterResult, type RosterTable } from '../../domain/roster/types';
+import { useRunExclusively } from '../../hooks/useRunExclusively';
 import { useAdapters } from '../../services/adapters';
 import type { Photo, PhotoResult } from '../../services/cameraTypes';
 
@@ -39,16 +40,11 @@ export function useRosterSources(onRead: (source: RosterSource) => void, existin
     const [activity, setActivity] = useState<RosterSources['activity']>(null);
     const [problem, setProblem] = useState<ImportProblem | null>(null);
     // The native pickers reject a second call while one is open.
-    const isBusy = useRef(false);
+    const runExclusively = useRunExclusively();
 
-    async function runSource(read: () => Promise<Outcome>, failure: ImportProblem): Promise<void> {
-        if (isBusy.current) {
-            return;
-        }
-        isBusy.current = true;
+    async function readSource(read: () => Promise<Outcome>, failure: ImportProblem): Promise<void> {
         setProblem(null);
         const outcome = await read().catch(() => failure);
-        isBusy.current = false;
         setActivity(null);
         if (outcome === null || typeof outcome === 'string') {
             setProblem(outcome);
@@ -57,6 +53,10 @@ export function useRosterSources(onRead: (source: RosterSource) => void, existin
         } else {
             onRead(outcome);
         }
+    }
+
+    function runSource(read: () => Promise<Outcome>, failure: ImportProblem): void {
+        void runExclusively(() => readSource(read, failure));
     }
 
     async function readFile(): Promise<Outcome> {
@@ -79,7 +79,7 @@ export function useRosterSources(onRead: (source: RosterSource) => void, existin
     }
 
     function runPhotoSource(getPhoto: () => Promise<PhotoResult>): void {
-        void runSource(() => readPhoto(getPhoto), 'photoFailed');
+        runSource(() => readPhoto(getPhoto), 'photoFailed');
     }
 
     const handlePendingPhoto = useEffectEvent((photo: Photo | null) => photo && runPhotoSource(async () => photo));
@@ -91,9 +91,9 @@ export function useRosterSources(onRead: (source: RosterSource) => void, existin
         activity,
         problem,
         clearProblem: () => setProblem(null),
-        chooseFile: () => void runSource(readFile, 'unreadable'),
+        chooseFile: () => runSource(readFile, 'unreadable'),
         takePhoto: () => runPhotoSource(camera.takePhoto),
         choosePhoto: () => runPhotoSource(camera.choosePhoto),
-        readText: (text) => void runSource(async () => getOutcome(parseRosterText(text)), 'empty'),
+        readText: (text) => runSource(async () => getOutcome(parseRosterText(text)), 'empty'),
     };
 }
