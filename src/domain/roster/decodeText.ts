@@ -26,9 +26,10 @@ function loadDetector(): typeof chardet {
     return require('jschardet').chardet;
 }
 
-export function decodeText(bytes: Uint8Array): string {
-    // `encoding` is null for a text that starts like a binary format, as "OTTO" does.
-    return legacyHookDecode(bytes, DECODER_LABELS[loadDetector().detect(bytes, DETECTION_OPTIONS).encoding ?? 'utf-8']);
+/** Returns null when jschardet takes `bytes` for a binary format. */
+export function decodeText(bytes: Uint8Array): string | null {
+    const { encoding } = loadDetector().detect(bytes, DETECTION_OPTIONS);
+    return encoding && legacyHookDecode(bytes, DECODER_LABELS[encoding]);
 }
 
 /**

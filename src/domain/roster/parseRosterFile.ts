@@ -12,8 +12,6 @@ const ERRORS_BY_EXTENSION: [RosterError, string[]][] = [
     ['document', ['rtf']],
 ];
 const MARKUP_START = /^\s*(?:<(?:!doctype|\?xml|html|table)|\[?\s?\{\s*")/i;
-/** Control characters that no text has. NUL is not one, because fixed-width exports pad with it. */
-const BINARY_CHARACTER = /[\x01-\x08]/;
 
 function findFileTypeError(bytes: Uint8Array): RosterError | undefined {
     const fileExtensions = filetypeextension(bytes.subarray(0, SIGNATURE_BYTE_COUNT));
@@ -26,7 +24,7 @@ export function parseRosterFile(bytes: Uint8Array): RosterResult {
         return { error };
     }
     const text = decodeText(bytes);
-    if (BINARY_CHARACTER.test(text)) {
+    if (text === null) {
         return { error: 'binary' };
     }
     return MARKUP_START.test(text) ? { error: 'document' } : parseRosterText(text);

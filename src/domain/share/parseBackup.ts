@@ -3,7 +3,7 @@ import { parseEnvelope, type ParseResult } from './payload';
 
 /** Validates the untrusted content of a backup file. Never throws. */
 export function parseBackup(bytes: Uint8Array): ParseResult {
-    const text = decodeText(bytes);
+    const text = decodeText(bytes) ?? '';
     try {
         return parseEnvelope(JSON.parse(text));
     } catch {
