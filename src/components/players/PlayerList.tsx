@@ -19,7 +19,7 @@ export function PlayerList({ players, teamName, filterKey }: PlayerListProps): R
     const { t } = useTranslation();
     const listRef = useRef<FlashListRef<Player>>(null);
     useEffect(() => {
-        listRef.current?.scrollToTop();
+        listRef.current?.scrollToTop({ animated: false });
     }, [filterKey]);
 
     const playerCount = t('common.playerCount', { count: players.length });

@@ -19,5 +19,5 @@ export * from './playerNames';
 export * from './players';
 export * from './references';
 export * from './starters';
-export { findEntrySubstitution, getCurrentSubstitutions, getOutPlayerIds, getSlotSubstitutions } from './substitutionLog';
+export { findEntrySubstitution, getOutPlayerIds, getSlotSubstitutions } from './substitutionLog';
 export * from './validation';
