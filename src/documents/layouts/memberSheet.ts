@@ -56,7 +56,7 @@ function drawSubstitutes({ t }: OutputModel, substitutes: Substitute[], cell: Bo
             return [
                 ...drawText(player.jerseyNumber, numberBox, { font: 'caption', size: size + 1, align: 'middle' }),
                 ...drawText(player.name, nameBox, { font: 'body', size }),
-                ...drawText(note, noteBox, { font: 'caption', size: size - 2, color: PRINT_COLORS.mutedInk, align: 'end' }),
+                ...drawText(note, noteBox, { font: 'caption', size: size * 0.85, color: PRINT_COLORS.mutedInk, align: 'end' }),
             ];
         }),
     ];
