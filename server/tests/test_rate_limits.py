@@ -107,6 +107,16 @@ def test_export_limit_resets_after_a_day(create_client, connection):
     assert post_share(client).status_code == 201
 
 
+def test_refused_export_does_not_extend_the_limit(create_client, connection):
+    client = create_client(exports_per_day=1)
+    create_share(client)
+    advance_time(connection, hours=12)
+
+    advance_time(connection, seconds=get_retry_after(post_share(client)))
+
+    assert post_share(client).status_code == 201
+
+
 def test_invalid_export_is_not_counted(create_client):
     client = create_client(exports_per_day=1)
     post_share(client, {"teams": []})

@@ -4,7 +4,7 @@ import math
 from collections.abc import Mapping
 from datetime import timedelta
 
-from sqlalchemy import BigInteger, Executable, Table, bindparam, func, select
+from sqlalchemy import BigInteger, Executable, Select, Table, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -26,7 +26,6 @@ IS_RECORDED_LOOKUP = (
 # Statements are built once, because building them per request would lengthen the time that the client lock is held.
 LOCK_CLIENT = select(func.pg_advisory_xact_lock(bindparam("lock_id", type_=BigInteger)))
 SELECT_RECORDED_LOOKUP = select(lookups.c.code).where(IS_RECORDED_LOOKUP)
-INSERT_EXPORT = insert(exports).values(created_at=func.now())
 # The conflicting row, if any, is over a day old and not yet purged.
 UPSERT_LOOKUP = (
     insert(lookups)
@@ -35,7 +34,7 @@ UPSERT_LOOKUP = (
 )
 
 
-def build_delay_query(table: Table, limit_by_window: Mapping[timedelta, int]) -> Executable:
+def build_delay_query(table: Table, limit_by_window: Mapping[timedelta, int]) -> Select[timedelta]:
     """Build the query for the time until the rows of :client_key in table leave room in every window."""
     # A window has room again once its limit-th newest row has left it.
     reset_times = [
@@ -47,7 +46,20 @@ def build_delay_query(table: Table, limit_by_window: Mapping[timedelta, int]) ->
         .scalar_subquery()
         for window, limit in limit_by_window.items()
     ]
-    return select(func.greatest(*reset_times) - func.statement_timestamp())
+    delay = func.greatest(*reset_times) - func.statement_timestamp()
+    return select(func.coalesce(delay, timedelta(0)).label("delay"))
+
+
+def build_record_export_statement(exports_per_day: int) -> Executable:
+    """Build the delay query for exports. If the delay is not positive, it also inserts the row for :client_key.
+
+    Doing both in one statement saves a round trip while the client lock is held.
+    """
+    limit = build_delay_query(exports, {DAY: exports_per_day}).cte()
+    row = select(bindparam("client_key", type_=exports.c.client_key.type), func.now()).where(
+        limit.c.delay <= timedelta(0)
+    )
+    return select(limit.c.delay).add_cte(insert(exports).from_select(["client_key", "created_at"], row).cte())
 
 
 async def lock_client(connection: AsyncConnection, client_key: bytes) -> None:
@@ -57,8 +69,8 @@ async def lock_client(connection: AsyncConnection, client_key: bytes) -> None:
 
 async def check_limits(connection: AsyncConnection, delay_query: Executable, client_key: bytes) -> None:
     """Raise RateLimitExceededError if delay_query returns a positive delay for client_key."""
-    delay: timedelta | None = await connection.scalar(delay_query, {"client_key": client_key})
-    if delay is not None and delay > timedelta(0):
+    delay: timedelta = (await connection.execute(delay_query, {"client_key": client_key})).scalar_one()
+    if delay > timedelta(0):
         raise RateLimitExceededError(math.ceil(delay.total_seconds()))
 
 
@@ -68,7 +80,7 @@ class RateLimiter:
         self._lookup_delay_query = build_delay_query(
             lookups, {HOUR: settings.lookups_per_hour, DAY: settings.lookups_per_day}
         )
-        self._export_delay_query = build_delay_query(exports, {DAY: settings.exports_per_day})
+        self._record_export_statement = build_record_export_statement(settings.exports_per_day)
 
     async def record_lookup(self, client_key: bytes, code: str) -> None:
         """Count code against the client's lookup limits, unless it is already counted."""
@@ -83,5 +95,4 @@ class RateLimiter:
     async def record_export(self, client_key: bytes) -> None:
         async with self._database.begin() as connection:
             await lock_client(connection, client_key)
-            await check_limits(connection, self._export_delay_query, client_key)
-            await connection.execute(INSERT_EXPORT, {"client_key": client_key})
+            await check_limits(connection, self._record_export_statement, client_key)
