@@ -6,3 +6,8 @@ export function useIsTablet(): boolean {
     const { width, height } = useWindowDimensions();
     return Math.min(width, height) >= MIN_TABLET_SIZE;
 }
+
+export function useIsLandscapeTablet(): boolean {
+    const { width, height } = useWindowDimensions();
+    return useIsTablet() && width > height;
+}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsLandscapeTablet } from '../../hooks/useIsTablet';
 import { SPACING } from '../../styles/metrics';
 import { BottomBar, Screen } from '../common';
 
@@ -29,9 +29,8 @@ export function SharePrintLayout({
     actions,
     isInert,
 }: SharePrintLayoutProps): ReactElement {
-    const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const isSideBySide = useIsTablet() && width > height;
+    const isSideBySide = useIsLandscapeTablet();
     const sectionStyle = [styles.section, isInert && styles.inert];
 
     return (

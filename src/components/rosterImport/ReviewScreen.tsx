@@ -1,12 +1,12 @@
 import { useMemo, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createReview, getRowStatuses, resolveTags, updateReview } from '../../domain/roster/review';
 import type { ColumnRole } from '../../domain/roster/types';
 import { createSearchKey } from '../../domain/text';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsLandscapeTablet } from '../../hooks/useIsTablet';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useAdapters } from '../../services/adapters';
 import { createPlayers, selectRoster, selectTags, selectTeam, useAppSelector, useAppStore } from '../../state';
@@ -33,8 +33,7 @@ interface ReviewScreenProps {
 
 export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewScreenProps): ReactElement {
     const { t } = useTranslation();
-    const isTablet = useIsTablet();
-    const window = useWindowDimensions();
+    const isLandscapeTablet = useIsLandscapeTablet();
     const insets = useSafeAreaInsets();
     const { generateId, haptics } = useAdapters();
     const showSnackbar = useSnackbar();
@@ -90,7 +89,7 @@ export function ReviewScreen({ source, teamId, onChangeTeam, onClose }: ReviewSc
     const closeSheet = (): void => setSheet(null);
     const pageProblem = pages.problem === 'cancelled' ? null : pages.problem;
     const hasPhotoPanel = photos.length > 0 && isPhotoVisible;
-    const isSideBySide = hasPhotoPanel && isTablet && window.width > window.height;
+    const isSideBySide = hasPhotoPanel && isLandscapeTablet;
     const sourceName =
         photos.length > 0
             ? t('rosterImport.review.photoCount', { count: photos.length })
