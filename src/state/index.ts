@@ -6,7 +6,7 @@ export { selectLastLineup, selectLineup, selectLineups } from './lineups/slice';
 export { addLineup, commitLineupEdit, deleteLineup, previewLineupEdit } from './lineups/thunks';
 export * from './persistence';
 export { selectPlayer, selectPlayers, selectRoster } from './players/slice';
-export { createPlayer, createPlayers, deletePlayer, moveAllPlayers, updatePlayer, type NewPlayer } from './players/thunks';
+export { createPlayer, createPlayers, deletePlayer, movePlayers, updatePlayer, type NewPlayer } from './players/thunks';
 export { selectSettings } from './settings/slice';
 export { updateSettings } from './settings/thunks';
 export { selectActiveShares } from './shares/slice';

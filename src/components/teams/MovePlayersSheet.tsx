@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Team } from '../../domain/records';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { moveAllPlayers, selectRoster, selectTeams, updatePlayer, useAppDispatch, useAppSelector } from '../../state';
+import { movePlayers, selectRoster, selectTeams, useAppDispatch, useAppSelector } from '../../state';
 import { FormSheet } from '../forms';
 import { createTeamChoice, resolveTeamId, teamChoiceSchema, TeamField } from './TeamField';
 
@@ -24,19 +24,18 @@ export function MovePlayersSheet({ sourceTeam, onMoved, onDismiss }: MovePlayers
     const players = t('common.playerCount', { count: roster.length });
     const form = useForm({ resolver: zodResolver(teamChoiceSchema), defaultValues: createTeamChoice(otherTeams[0]) });
 
-    function undoMove(): void {
-        roster.forEach(({ id }) => dispatch(updatePlayer(id, { teamId: sourceTeam.id })));
-    }
-
-    const movePlayers = form.handleSubmit((choice) => {
+    const submitMove = form.handleSubmit((choice) => {
         const targetTeamId = dispatch(resolveTeamId(choice));
         if (targetTeamId === sourceTeam.id) {
             form.setError('teamName', { message: t('teams.move.sameTeam') });
             return;
         }
-        dispatch(moveAllPlayers(sourceTeam.id, targetTeamId));
+        const playerIds = roster.map(({ id }) => id);
+        dispatch(movePlayers(playerIds, targetTeamId));
         // `onMoved` goes on to delete `sourceTeam`, which leaves no team to move back to.
-        const undoAction = onMoved ? undefined : { label: t('common.undo'), onPress: undoMove };
+        const undoAction = onMoved
+            ? undefined
+            : { label: t('common.undo'), onPress: () => dispatch(movePlayers(playerIds, sourceTeam.id)) };
         showSnackbar(t('teams.move.done', { players, team: choice.teamName }), undoAction);
         onDismiss();
         onMoved?.();
@@ -48,7 +47,7 @@ export function MovePlayersSheet({ sourceTeam, onMoved, onDismiss }: MovePlayers
             subtitle={t('teams.move.subtitle', { team: sourceTeam.name, players })}
             submitLabel={t('teams.move.action')}
             isDirty={form.formState.isDirty}
-            onSubmit={movePlayers}
+            onSubmit={submitMove}
             onDismiss={onDismiss}
         >
             <FormProvider {...form}>

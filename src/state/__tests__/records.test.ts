@@ -10,7 +10,7 @@ import {
     deleteTag,
     deleteTeam,
     loadHistory,
-    moveAllPlayers,
+    movePlayers,
     removeActiveShare,
     retryWrites,
     selectActiveShares,
@@ -70,7 +70,9 @@ describe('teams', () => {
     it('moves all players to another team', async () => {
         const { store, storage } = await openSeededStore({ teams: TWO_TEAMS });
 
-        store.dispatch(moveAllPlayers('team-1', 'team-2'));
+        const playerIds = selectRoster(store.getState(), 'team-1').map(({ id }) => id);
+
+        store.dispatch(movePlayers(playerIds, 'team-2'));
 
         expect(selectRoster((await restartStore(store, storage)).getState(), 'team-2')).toHaveLength(13);
     });

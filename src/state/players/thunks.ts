@@ -5,7 +5,7 @@ import { RECORD_SCHEMAS } from '../persistence/format';
 import type { AppThunk } from '../store';
 import { selectTag } from '../tags/slice';
 import { assertTeamExists } from '../teams/slice';
-import { playerDeleted, playersSaved, selectPlayer, selectRoster } from './slice';
+import { playerDeleted, playersSaved, selectPlayer } from './slice';
 import { applyLatestNames } from './snapshots';
 
 type PlayerFields = Omit<Player, 'id' | 'createdAt' | 'updatedAt'>;
@@ -75,9 +75,10 @@ export function updatePlayer(playerId: string, changes: Partial<PlayerFields>): 
     };
 }
 
-export function moveAllPlayers(sourceTeamId: string, targetTeamId: string): AppThunk {
+export function movePlayers(playerIds: string[], teamId: string): AppThunk {
     return (dispatch, getState) => {
-        dispatch(savePlayers(selectRoster(getState(), sourceTeamId).map((player) => ({ ...player, teamId: targetTeamId }))));
+        const players = playerIds.flatMap((playerId) => selectPlayer(getState(), playerId) ?? []);
+        dispatch(savePlayers(players.map((player) => ({ ...player, teamId }))));
     };
 }
 
