@@ -1,4 +1,4 @@
-import { summarizeLines, summarizeResult } from '../../../../test/rosterSummary';
+import { summarizeLines } from '../../../../test/rosterSummary';
 import { splitCells } from '../cells';
 import { changeColumnRole } from '../columnRoles';
 import { parseRosterText } from '../parseRoster';
